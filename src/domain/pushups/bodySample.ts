@@ -1,0 +1,61 @@
+import { getDistance, getMidpoint } from './geometry';
+import type { Keypoint, PoseFrame } from './keypoints';
+
+const MIN_VISIBILITY = 0.3;
+const WRIST_RETENTION_MS = 1000;
+
+/** The y of the lowest visible wrist, which is the floor level during a push-up. */
+export type WristSample = { timestampMs: number; y: number };
+
+/** The measurements of one frame, in picture pixels. */
+export type BodySample = {
+  timestampMs: number;
+  shoulderY: number;
+  /** Shoulder height above the wrist. Camera translation does not change it. */
+  height: number;
+  /** The larger of shoulder width (front view) and torso length (side view). */
+  bodyScale: number;
+};
+
+function isVisible(keypoint: Keypoint): boolean {
+  return keypoint.score >= MIN_VISIBILITY;
+}
+
+/** Without a visible wrist, returns `previous` until it is older than `WRIST_RETENTION_MS`. */
+export function measureWrist(
+  { timestampMs, keypoints }: PoseFrame,
+  previous: WristSample | null,
+): WristSample | null {
+  const visibleWrists = keypoints
+    ? [keypoints.leftWrist, keypoints.rightWrist].filter(isVisible)
+    : [];
+  if (visibleWrists.length > 0) {
+    return { timestampMs, y: Math.max(...visibleWrists.map(({ y }) => y)) };
+  }
+  return previous && timestampMs - previous.timestampMs <= WRIST_RETENTION_MS
+    ? previous
+    : null;
+}
+
+/** Returns null unless both shoulders are visible. */
+export function measureBody(
+  { timestampMs, keypoints }: PoseFrame,
+  wrist: WristSample,
+): BodySample | null {
+  if (!keypoints) return null;
+  const { leftShoulder, rightShoulder, leftHip, rightHip } = keypoints;
+  if (!isVisible(leftShoulder) || !isVisible(rightShoulder)) return null;
+
+  const shoulderCenter = getMidpoint(leftShoulder, rightShoulder);
+  // Occluded hips are used as estimated, so that bodyScale does not jump with their visibility.
+  const hipCenter = getMidpoint(leftHip, rightHip);
+  return {
+    timestampMs,
+    shoulderY: shoulderCenter.y,
+    height: wrist.y - shoulderCenter.y,
+    bodyScale: Math.max(
+      getDistance(leftShoulder, rightShoulder),
+      getDistance(shoulderCenter, hipCenter),
+    ),
+  };
+}
