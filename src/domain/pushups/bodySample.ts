@@ -1,5 +1,5 @@
 import { getDistance, getMidpoint } from './geometry';
-import type { Keypoint, PoseFrame } from './keypoints';
+import type { Keypoint, Keypoints, PoseFrame } from './keypoints';
 
 const MIN_VISIBILITY = 0.3;
 const WRIST_RETENTION_MS = 1000;
@@ -21,6 +21,22 @@ function isVisible(keypoint: Keypoint): boolean {
   return keypoint.score >= MIN_VISIBILITY;
 }
 
+/** Includes occluded keypoints, so that the scale does not jump with their visibility. */
+function getBodyScale({
+  leftShoulder,
+  rightShoulder,
+  leftHip,
+  rightHip,
+}: Keypoints): number {
+  return Math.max(
+    getDistance(leftShoulder, rightShoulder),
+    getDistance(
+      getMidpoint(leftShoulder, rightShoulder),
+      getMidpoint(leftHip, rightHip),
+    ),
+  );
+}
+
 /** Without a visible wrist, returns `previous` until it is older than `WRIST_RETENTION_MS`. */
 export function measureWrist(
   { timestampMs, keypoints }: PoseFrame,
@@ -37,25 +53,26 @@ export function measureWrist(
     : null;
 }
 
-/** Returns null unless both shoulders are visible. */
+/** Returns null when no shoulder is visible. */
 export function measureBody(
   { timestampMs, keypoints }: PoseFrame,
   wrist: WristSample,
 ): BodySample | null {
   if (!keypoints) return null;
-  const { leftShoulder, rightShoulder, leftHip, rightHip } = keypoints;
-  if (!isVisible(leftShoulder) || !isVisible(rightShoulder)) return null;
+  const [firstShoulder, secondShoulder] = [
+    keypoints.leftShoulder,
+    keypoints.rightShoulder,
+  ].filter(isVisible);
+  if (!firstShoulder) return null;
 
-  const shoulderCenter = getMidpoint(leftShoulder, rightShoulder);
-  // Occluded hips are used as estimated, so that bodyScale does not jump with their visibility.
-  const hipCenter = getMidpoint(leftHip, rightHip);
+  const shoulderY = getMidpoint(
+    firstShoulder,
+    secondShoulder ?? firstShoulder,
+  ).y;
   return {
     timestampMs,
-    shoulderY: shoulderCenter.y,
-    height: wrist.y - shoulderCenter.y,
-    bodyScale: Math.max(
-      getDistance(leftShoulder, rightShoulder),
-      getDistance(shoulderCenter, hipCenter),
-    ),
+    shoulderY,
+    height: wrist.y - shoulderY,
+    bodyScale: getBodyScale(keypoints),
   };
 }

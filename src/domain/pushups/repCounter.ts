@@ -42,10 +42,12 @@ export type RepCounter = (UpPhase | DownPhase) & {
 
 function hasCrossedLowThreshold(peak: BodySample, sample: BodySample): boolean {
   const shoulderDescent = sample.shoulderY - peak.shoulderY;
+  const wristRise = peak.height - sample.height - shoulderDescent;
   return (
     peak.height > MIN_PEAK_HEIGHT_RATIO * peak.bodyScale &&
     sample.height <= LOW_THRESHOLD_RATIO * peak.height &&
     shoulderDescent >= MIN_SHOULDER_TRAVEL_RATIO * peak.height &&
+    shoulderDescent > wristRise &&
     sample.bodyScale >= MIN_BODY_SCALE_RATIO * peak.bodyScale
   );
 }
