@@ -6,7 +6,7 @@ export function getChromiumPath(): string {
   const chromiumPath =
     process.env.CHROMIUM_PATH ||
     process.env.PATH?.split(path.delimiter)
-      .map((directory) => path.join(directory, 'chromium'))
+      .map((directory: string) => path.join(directory, 'chromium'))
       .find(existsSync);
   if (!chromiumPath) {
     throw new Error(
