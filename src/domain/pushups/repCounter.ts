@@ -47,6 +47,7 @@ function hasCrossedLowThreshold(peak: BodySample, sample: BodySample): boolean {
     peak.height > MIN_PEAK_HEIGHT_RATIO * peak.bodyScale &&
     sample.height <= LOW_THRESHOLD_RATIO * peak.height &&
     shoulderDescent >= MIN_SHOULDER_TRAVEL_RATIO * peak.height &&
+    // The hands stay on the floor in a push-up, but not in an arm swing.
     shoulderDescent > wristRise &&
     sample.bodyScale >= MIN_BODY_SCALE_RATIO * peak.bodyScale
   );
