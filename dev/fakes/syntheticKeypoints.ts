@@ -2,7 +2,7 @@ import type { Keypoint, Keypoints } from '../../src/domain/pushups/keypoints';
 
 /** Width and height of the synthetic picture, in pixels. */
 export const SYNTHETIC_PICTURE_SIZE = 480;
-export const PUSHUP_PERIOD_MS = 2000;
+const PUSHUP_PERIOD_MS = 2000;
 
 function createKeypoint(offsetX: number, y: number): Keypoint {
   return { x: SYNTHETIC_PICTURE_SIZE / 2 + offsetX, y, score: 1 };
