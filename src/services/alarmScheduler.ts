@@ -15,6 +15,10 @@ export type PermissionStatus =
   | 'notificationsDenied'
   | 'fullScreenDenied';
 
+export function canScheduleAlarms(status: PermissionStatus): boolean {
+  return status !== 'undetermined' && status !== 'denied';
+}
+
 /** Everything that the native side needs to ring without JavaScript. */
 export type AlarmDefinition = Pick<
   Alarm,

@@ -1,3 +1,5 @@
+import type { ClockReading } from '../domain/session/session';
+
 export type CancelTimer = () => void;
 
 export type Clock = {
@@ -8,3 +10,7 @@ export type Clock = {
   /** Calls `callback` once after `delayMs` of uptime. */
   startTimer(delayMs: number, callback: () => void): CancelTimer;
 };
+
+export function readClock(clock: Clock): ClockReading {
+  return { now: clock.getNow(), uptimeMs: clock.getUptimeMs() };
+}

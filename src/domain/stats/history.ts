@@ -4,21 +4,12 @@ import type {
   MorningSession,
 } from '../session/session';
 
-/** The stored history of one year. */
-export type HistoryPartition = {
-  sessions: MorningSession[];
-  results: MissionResult[];
-};
-
-export const EMPTY_PARTITION: HistoryPartition = { sessions: [], results: [] };
-
-/** Uses UTC, so that a session's partition does not depend on the time zone. */
-export function getPartitionYear(session: MorningSession): number {
-  return new Date(session.scheduledAt).getUTCFullYear();
+function compareNewestFirst(a: MorningSession, b: MorningSession): number {
+  return b.scheduledAt - a.scheduledAt;
 }
 
 /** Drops the results, and the fields that only an open session needs. */
-function extractSession(morning: Morning): MorningSession {
+export function extractSession(morning: Morning): MorningSession {
   return {
     id: morning.id,
     alarmId: morning.alarmId,
@@ -33,41 +24,27 @@ function extractSession(morning: Morning): MorningSession {
   };
 }
 
-function appendMissingRecords<Item extends { id: string }>(
-  records: Item[],
-  additions: Item[],
-): Item[] {
-  const ids = new Set(records.map(({ id }) => id));
-  return [...records, ...additions.filter(({ id }) => !ids.has(id))];
-}
-
-/** Idempotent: a record whose id is already in `partition` is skipped. */
+/** Returns the history newest first. An addition replaces a morning with the same id. */
 export function appendMornings(
-  partition: HistoryPartition,
-  mornings: Morning[],
-): HistoryPartition {
-  return {
-    sessions: appendMissingRecords(
-      partition.sessions,
-      mornings.map(extractSession),
-    ),
-    results: appendMissingRecords(
-      partition.results,
-      mornings.flatMap(({ results }) => results),
-    ),
-  };
+  history: Morning[],
+  additions: Morning[],
+): Morning[] {
+  const addedIds = new Set(additions.map(({ id }) => id));
+  return [...additions, ...history.filter(({ id }) => !addedIds.has(id))].sort(
+    compareNewestFirst,
+  );
 }
 
-/** Joins the sessions with their results, newest first. */
-export function listMornings({
-  sessions,
-  results,
-}: HistoryPartition): Morning[] {
+/** Returns the sessions with their results, newest first. */
+export function joinResults(
+  sessions: MorningSession[],
+  results: MissionResult[],
+): Morning[] {
   const mornings = new Map<string, Morning>(
     sessions.map((session) => [session.id, { ...session, results: [] }]),
   );
   for (const result of results) {
     mornings.get(result.morningId)?.results.push(result);
   }
-  return [...mornings.values()].sort((a, b) => b.scheduledAt - a.scheduledAt);
+  return [...mornings.values()].sort(compareNewestFirst);
 }
