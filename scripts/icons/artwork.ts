@@ -1,6 +1,14 @@
 // SVG fragments of the icon. The visible square spans 0..100 on both axes;
 // full-bleed fragments span -25..125, the extent of an Android adaptive icon.
 
+import {
+  colors,
+  skyGradientOffsets,
+  skyGradients,
+} from '../../src/config/theme';
+
+const [, UPPER_SKY_COLOR, LOWER_SKY_COLOR, HORIZON_COLOR] = skyGradients.dawn;
+
 const HORIZON_Y = 53;
 const SUN_CENTER_Y = 48;
 const RAY_ANGLES_DEG = [-66, -33, 0, 33, 66];
@@ -14,10 +22,14 @@ function drawStroke(pathData: string, paint: string): string {
     stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
-function drawStops(colorsByOffset: [number, string][]): string {
-  return colorsByOffset
+function drawStops(
+  offsets: readonly number[],
+  stopColors: readonly string[],
+): string {
+  return stopColors
     .map(
-      ([offset, color]) => `<stop offset="${offset}" stop-color="${color}"/>`,
+      (color, index) =>
+        `<stop offset="${offsets[index]}" stop-color="${color}"/>`,
     )
     .join('');
 }
@@ -37,33 +49,16 @@ function drawSun(paint: string): string {
 export const DEFINITIONS = `<defs>
   <clipPath id="aboveHorizon"><rect width="100" height="${HORIZON_Y}"/></clipPath>
   <linearGradient id="sky" gradientUnits="userSpaceOnUse" x2="0" y2="${HORIZON_Y}">
-    ${drawStops([
-      [0, '#232B78'],
-      [0.5, '#4A47A8'],
-      [0.8, '#A262A8'],
-      [1, '#FFA58F'],
-    ])}
+    ${drawStops(skyGradientOffsets, skyGradients.dawn)}
   </linearGradient>
   <radialGradient id="glow">
-    ${drawStops([
-      [0.35, '#FFA58F99'],
-      [0.6, '#FFA58F33'],
-      [1, '#FFA58F00'],
-    ])}
+    ${drawStops([0.35, 0.6, 1], [`${HORIZON_COLOR}99`, `${HORIZON_COLOR}33`, `${HORIZON_COLOR}00`])}
   </radialGradient>
   <linearGradient id="sun" gradientUnits="userSpaceOnUse" x2="0" y1="-20" y2="5">
-    ${drawStops([
-      [0, '#FFE48A'],
-      [1, '#FFD700'],
-    ])}
+    ${drawStops([0, 1], [colors.sun, colors.accent])}
   </linearGradient>
   <radialGradient id="walls" gradientUnits="userSpaceOnUse" cx="50" cy="${SUN_CENTER_Y}" r="72">
-    ${drawStops([
-      [0.2, '#FFE48A'],
-      [0.45, '#FFA58F'],
-      [0.72, '#A262A8'],
-      [1, '#4A47A8'],
-    ])}
+    ${drawStops([0.2, 0.45, 0.72, 1], [colors.sun, HORIZON_COLOR, LOWER_SKY_COLOR, UPPER_SKY_COLOR])}
   </radialGradient>
 </defs>`;
 
@@ -73,7 +68,7 @@ export const BACKGROUND = `
 
 export const FOREGROUND = `
   ${drawSun('url(#sun)')}
-  <path d="M-25 ${HORIZON_Y}H125V125H-25Z" fill="#161A4A"/>
+  <path d="M-25 ${HORIZON_Y}H125V125H-25Z" fill="${colors.background}"/>
   ${drawStroke(FULL_BLEED_WALLS, 'url(#walls)')}`;
 
 export const LOGO =
