@@ -2,7 +2,6 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 const withAndroidSourceFile = require('./withAndroidSourceFile');
 
-// The device_* domains are the device-protected storage, which holds the schedule.
 const STORAGE_DOMAINS = [
   'root',
   'file',
