@@ -12,3 +12,14 @@ export function getItem<Item>(items: readonly Item[], index: number): Item {
 export function createRange(length: number): number[] {
   return Array.from({ length }, (_, index) => index);
 }
+
+export function swapItems<Item>(
+  items: readonly Item[],
+  firstIndex: number,
+  secondIndex: number,
+): Item[] {
+  const swapped = [...items];
+  swapped[firstIndex] = getItem(items, secondIndex);
+  swapped[secondIndex] = getItem(items, firstIndex);
+  return swapped;
+}

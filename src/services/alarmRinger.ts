@@ -6,6 +6,8 @@ export type RingRequest = {
   volumeRamp: boolean;
   /** The start of the volume ramp, so that a restart does not lower the volume. */
   rangAt: number;
+  /** Android only. False during missions, where vibration would mask haptics and move a phone that stands on the floor. */
+  shouldVibrate: boolean;
 };
 
 /** Owns the sound and the backup alarm of the active session. */
@@ -21,6 +23,13 @@ export type AlarmRinger = {
    * alarm unless another occurrence is live.
    */
   stopRinging(occurrenceIds: string[]): Promise<void>;
+
+  /**
+   * On Android, the app stays over the lock screen after `stopRinging`, so that
+   * the completion screen is visible. This call, or leaving the app, ends that.
+   * It has no effect while an occurrence is live.
+   */
+  restoreLockScreen(): Promise<void>;
 
   /**
    * Reports whether the user must raise the volume for the sound to be heard,

@@ -2,6 +2,7 @@ import {
   BACKUP_PUSH_INTERVAL_MS,
   getRampVolume,
 } from '../domain/session/timing';
+import { createTaskQueue } from '../utils/taskQueue';
 import type { AlarmRinger, RingRequest } from './alarmRinger';
 import type { AlarmScheduler } from './alarmScheduler';
 import type { CancelTimer, Clock } from './clock';
@@ -32,6 +33,8 @@ export function createInAppRinger({
   isForeground,
 }: Dependencies): AlarmRinger {
   const lowVolumeListeners = new Set<(isVolumeLow: boolean) => void>();
+  // Native calls are unordered, and a late periodic push would shorten a snooze.
+  const enqueuePush = createTaskQueue();
   let activeRequest: RingRequest | undefined;
   let cancelUpdateTimer: CancelTimer | undefined;
   let nextPushUptimeMs = 0;
@@ -55,7 +58,7 @@ export function createInAppRinger({
       !isVolumeLow;
     if (isAudible && clock.getUptimeMs() >= nextPushUptimeMs) {
       nextPushUptimeMs = clock.getUptimeMs() + BACKUP_PUSH_INTERVAL_MS;
-      await pushBackup(sessionId);
+      await enqueuePush(() => pushBackup(sessionId));
     }
   }
 
@@ -84,7 +87,7 @@ export function createInAppRinger({
 
     async snoozeRinging(sessionId, durationMs) {
       stopSound();
-      await pushBackup(sessionId, durationMs);
+      await enqueuePush(() => pushBackup(sessionId, durationMs));
     },
 
     async stopRinging(occurrenceIds) {
@@ -92,6 +95,8 @@ export function createInAppRinger({
         stopSound();
       await stopOccurrences(occurrenceIds);
     },
+
+    restoreLockScreen: () => Promise.resolve(),
 
     addLowVolumeListener(listener) {
       lowVolumeListeners.add(listener);

@@ -35,12 +35,14 @@ export type QuizStoreState = {
   submitChoice(choice: string): void;
 };
 
+export type QuizStore = StoreApi<QuizStoreState>;
+
 /** Holds the input, feedback and timers of one math or logic mission while it is on screen. */
 export function createQuizStore(
   clock: Clock,
   progress: QuizProgress,
   { updateProgress }: MissionActions,
-): StoreApi<QuizStoreState> {
+): QuizStore {
   return createStore((set, get) => {
     const choiceLockTimer = createTimer(clock);
     const feedbackTimer = createTimer(clock);

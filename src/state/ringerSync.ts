@@ -31,6 +31,7 @@ export function syncRinger(
           soundId: alarm.soundId,
           volumeRamp,
           rangAt,
+          shouldVibrate: session.state === 'ringing',
         });
   }
 
@@ -39,5 +40,9 @@ export function syncRinger(
     alarmRinger.stopRinging(finishedIds).catch(reportFailure);
 
   const activeSession = selectActiveSession(state);
-  if (activeSession) ringOrSnooze(activeSession).catch(reportFailure);
+  if (activeSession) {
+    ringOrSnooze(activeSession).catch(reportFailure);
+  } else if (!state.completedSession) {
+    alarmRinger.restoreLockScreen().catch(reportFailure);
+  }
 }

@@ -7,7 +7,11 @@ import { readClock } from '../services/clock';
 import { createTaskQueue } from '../utils/taskQueue';
 import { archiveSessions } from './archiveSessions';
 import { syncRinger } from './ringerSync';
-import { selectActiveSession, type SessionState } from './sessionStore';
+import {
+  selectActiveSession,
+  selectVisibleSessionState,
+  type SessionState,
+} from './sessionStore';
 import type { StoreDependencies } from './storeDependencies';
 import { createStores, type Stores } from './stores';
 import { createCountdown, createTimer } from './timers';
@@ -140,7 +144,12 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
     const previous = selectActiveSession(previousState);
     // A stored session may have timed out, so it must not ring before it is reconciled.
     if (!runtimeStore.getState().isReady) return;
-    if (session?.state !== previous?.state) applySessionEffects();
+    if (
+      selectVisibleSessionState(state) !==
+      selectVisibleSessionState(previousState)
+    ) {
+      applySessionEffects();
+    }
     if (previous && previous.id !== session?.id) void refreshStores();
   }
 

@@ -53,6 +53,13 @@ export function selectActiveSession({
   return sessions.find(isSessionActive);
 }
 
+/** The state that selects the wake-up screen. Undefined if none is shown. */
+export function selectVisibleSessionState(
+  state: SessionState,
+): OpenSession['state'] | undefined {
+  return (selectActiveSession(state) ?? state.completedSession)?.state;
+}
+
 export function selectFinishedSessions({
   sessions,
 }: SessionState): OpenSession[] {

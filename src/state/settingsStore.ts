@@ -8,39 +8,26 @@ import type { StoreDependencies } from './storeDependencies';
 
 export type SettingsState = LoadState & {
   settings: Settings;
+  /** Requires loaded settings. */
   updateSettings(changes: Partial<Settings>): void;
 };
 
 export function createSettingsStore({
   storage,
-  reportError,
 }: StoreDependencies): StoreApi<SettingsState> {
-  return createStore((set, get) => {
-    /** Changes made before the stored settings were readable. */
-    let pendingChanges: Partial<Settings> | undefined;
+  return createStore((set, get) => ({
+    settings: DEFAULT_SETTINGS,
 
-    return {
-      settings: DEFAULT_SETTINGS,
+    ...createLoader(
+      set,
+      () => storage.readEntry(settingsEntry),
+      (settings) => set({ settings }),
+    ),
 
-      ...createLoader(
-        set,
-        () => storage.readEntry(settingsEntry),
-        (settings) => {
-          set({ settings });
-          if (pendingChanges) get().updateSettings(pendingChanges);
-        },
-      ),
-
-      updateSettings(changes) {
-        const settings = { ...get().settings, ...changes };
-        set({ settings });
-        if (get().loadStatus === 'loaded') {
-          storage.writeEntries(serializeEntry(settingsEntry, settings));
-        } else {
-          pendingChanges = { ...pendingChanges, ...changes };
-          reportError('writeFailed');
-        }
-      },
-    };
-  });
+    updateSettings(changes) {
+      const settings = { ...get().settings, ...changes };
+      set({ settings });
+      storage.writeEntries(serializeEntry(settingsEntry, settings));
+    },
+  }));
 }

@@ -12,6 +12,7 @@ export type ErrorCode =
   | 'syncFailed'
   | 'openSettingsFailed'
   | 'ringerFailed'
+  | 'cameraDenied'
   | 'deleteHistoryFailed';
 
 export type StoreDependencies = Omit<Services, 'poseCamera'> & {

@@ -46,11 +46,13 @@ export function createAndroidAlarmServices(): AlarmServices {
       nativeModule.openPermissionSettings(),
     ),
     alarmRinger: {
-      startRinging: () => nativeModule.startRinging(),
+      startRinging: ({ shouldVibrate }) =>
+        nativeModule.startRinging(shouldVibrate),
       snoozeRinging: (_sessionId, durationMs) =>
         nativeModule.snoozeRinging(durationMs),
       stopRinging: (occurrenceIds) =>
         nativeModule.stopOccurrences(occurrenceIds),
+      restoreLockScreen: () => nativeModule.restoreLockScreen(),
       addLowVolumeListener: () => () => undefined,
     },
   };

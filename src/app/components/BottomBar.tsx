@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRoute } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, LIMITED_FONT_SCALE, spacing } from '../../config/theme';
+import { useAppNavigation } from '../routes';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const TABS = [
+  { name: 'Home', icon: 'home' },
+  { name: 'Alarms', icon: 'alarm' },
+  { name: 'Stats', icon: 'stats-chart' },
+  { name: 'Settings', icon: 'settings' },
+] as const;
+
+/** Switches between the four top-level screens. */
+export function BottomBar(): ReactNode {
+  const navigation = useAppNavigation();
+  const route = useRoute();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, icon }) => {
+        const isSelected = name === route.name;
+        const color = isSelected ? 'accent' : 'secondary';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name, undefined, { pop: true })}
+            style={styles.tab}
+          >
+            <Icon
+              name={isSelected ? icon : `${icon}-outline`}
+              size={24}
+              color={color}
+            />
+            <AppText
+              variant="captionStrong"
+              color={color}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            >
+              {name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.dark },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,16 @@
+import { useCalendars } from 'expo-localization';
+
+type DeviceCalendar = {
+  uses24HourClock: boolean;
+  /** 0 for Sunday. */
+  firstWeekday: number;
+};
+
+export function useDeviceCalendar(): DeviceCalendar {
+  const [{ uses24hourClock, firstWeekday }] = useCalendars();
+  return {
+    uses24HourClock: uses24hourClock ?? true,
+    // expo-localization numbers Sunday as 1.
+    firstWeekday: (firstWeekday ?? 1) - 1,
+  };
+}

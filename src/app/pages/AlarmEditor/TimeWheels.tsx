@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Picker } from '@react-native-picker/picker';
+
+import { MIN_TOUCH_SIZE } from '../../../config/theme';
+import { createRange } from '../../../domain/arrays';
+import {
+  formatHour,
+  formatPeriod,
+  padTwoDigits,
+} from '../../../utils/formatTime';
+import { useDeviceCalendar } from '../../hooks/useDeviceCalendar';
+import {
+  selectedTimeStyle,
+  TimeColumns,
+  type TimeInputProps,
+} from './TimeColumns';
+
+export const TIME_WHEEL_HEIGHT = 140;
+
+type WheelProps = {
+  label: string;
+  value: number;
+  options: number[];
+  formatOption: (option: number) => string;
+  onChange: (value: number) => void;
+};
+
+function Wheel({
+  label,
+  value,
+  options,
+  formatOption,
+  onChange,
+}: WheelProps): ReactNode {
+  return (
+    <Picker
+      accessibilityLabel={label}
+      selectedValue={String(value)}
+      onValueChange={(option) => onChange(Number(option))}
+      selectionColor="transparent"
+      style={styles.wheel}
+      itemStyle={styles.item}
+    >
+      {options.map((option) => (
+        <Picker.Item
+          key={option}
+          value={String(option)}
+          label={formatOption(option)}
+        />
+      ))}
+    </Picker>
+  );
+}
+
+/** The hour, minute and AM/PM wheels. */
+export function TimeWheels({
+  hour,
+  minute,
+  onChange,
+}: TimeInputProps): ReactNode {
+  const { uses24HourClock } = useDeviceCalendar();
+  const hourCount = uses24HourClock ? 24 : 12;
+  const hourInPeriod = hour % hourCount;
+  const periodStartHour = hour - hourInPeriod;
+
+  return (
+    <TimeColumns
+      hasSeparator
+      hour={
+        <Wheel
+          label="Hour"
+          value={hourInPeriod}
+          options={createRange(hourCount)}
+          formatOption={(option) => formatHour(option, uses24HourClock)}
+          onChange={(value) => onChange({ hour: periodStartHour + value })}
+        />
+      }
+      minute={
+        <Wheel
+          label="Minute"
+          value={minute}
+          options={createRange(60)}
+          formatOption={padTwoDigits}
+          onChange={(value) => onChange({ minute: value })}
+        />
+      }
+      period={
+        <Wheel
+          label="AM or PM"
+          value={periodStartHour}
+          options={[0, 12]}
+          formatOption={formatPeriod}
+          onChange={(value) => onChange({ hour: value + hourInPeriod })}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: {
+    ...selectedTimeStyle,
+    minHeight: MIN_TOUCH_SIZE,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
+  item: { ...selectedTimeStyle, height: TIME_WHEEL_HEIGHT },
+});
