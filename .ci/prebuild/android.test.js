@@ -14,6 +14,10 @@ describe('Android build', () => {
     assert.match(gradleProperties, /^android\.minSdkVersion=27$/m);
   });
 
+  it('loads native libraries without storage that is locked after a reboot', () => {
+    assert.match(gradleProperties, /^expo.useLegacyPackaging=false$/m);
+  });
+
   it('raises the AsyncStorage size limit', () => {
     assert.match(gradleProperties, /^AsyncStorage_db_size_in_MB=64$/m);
   });

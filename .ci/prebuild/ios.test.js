@@ -44,6 +44,10 @@ describe('iOS app', () => {
     );
   });
 
+  it('adopts the scene lifecycle, which the iOS 27 SDK requires', () => {
+    assert.match(infoPlist, /UIApplicationSceneManifest/);
+  });
+
   it('is always dark', () => {
     assert.match(infoPlist, /UIUserInterfaceStyle<\/key>\s*<string>Dark</);
   });
