@@ -116,11 +116,7 @@ export function DevControls({ environment, onAction }: Props): ReactNode {
         title: 'Alarm permission',
         options: PERMISSION_STATUSES,
         selectedValue: state.permissionStatus,
-        onSelect(status) {
-          device.scheduler.setPermissionStatus(status);
-          // On a phone, the return from the system settings prompts this refresh.
-          device.scheduler.emitAlarmFiredEvent();
-        },
+        onSelect: device.scheduler.setPermissionStatus,
       })}
       {renderGroup({
         title: 'Camera',

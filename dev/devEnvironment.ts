@@ -47,6 +47,12 @@ export async function loadDevEnvironment(): Promise<StoreApi<DevEnvironment>> {
     AsyncStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state)),
   );
 
+  // On a phone, the return from the system settings prompts this refresh.
+  device.store.subscribe(({ permissionStatus }, previous) => {
+    if (permissionStatus !== previous.permissionStatus)
+      device.scheduler.emitAlarmFiredEvent();
+  });
+
   const store = createStore<DevEnvironment>((set, get) => ({
     device,
 

@@ -28,7 +28,7 @@ export function ListRow({ icon, title, detail, children }: Props): ReactNode {
             <Icon name={icon} />
           </View>
         )}
-        <View style={styles.texts}>
+        <View style={[styles.texts, !icon && styles.paddedTexts]}>
           <AppText variant="label">{title}</AppText>
           {detail ? (
             <AppText variant="caption" color="secondary">
@@ -68,4 +68,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
   },
   texts: { flex: 1 },
+  paddedTexts: { paddingVertical: spacing.xs },
 });

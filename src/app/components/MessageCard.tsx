@@ -27,7 +27,7 @@ export function MessageCard({
       <AppText variant="heading" role="heading" isCentered>
         {title}
       </AppText>
-      <AppText color="secondary" isCentered>
+      <AppText color="secondary" isCentered style={styles.message}>
         {message}
       </AppText>
       {action && <Button {...action} style={styles.button} />}
@@ -37,5 +37,6 @@ export function MessageCard({
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl },
+  message: { paddingHorizontal: spacing.md },
   button: { marginTop: spacing.md },
 });

@@ -44,8 +44,8 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 10,
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
     paddingVertical: 6,
     borderRadius: radii.pill,
     backgroundColor: colors.fill,

@@ -1,4 +1,4 @@
-import { useCalendars } from 'expo-localization';
+import { useCalendars, Weekday } from 'expo-localization';
 
 type DeviceCalendar = {
   uses24HourClock: boolean;
@@ -10,7 +10,7 @@ export function useDeviceCalendar(): DeviceCalendar {
   const [{ uses24hourClock, firstWeekday }] = useCalendars();
   return {
     uses24HourClock: uses24hourClock ?? true,
-    // expo-localization numbers Sunday as 1.
-    firstWeekday: (firstWeekday ?? 1) - 1,
+
+    firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
   };
 }

@@ -2,8 +2,12 @@ import type { ReactNode } from 'react';
 
 import { LIMITED_FONT_SCALE } from '../../../config/theme';
 import type { MissionProgress } from '../../../domain/session/missionProgress';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { MaxFontScaleContext } from '../AppText';
 import { Screen } from '../Screen';
+
+/** The sun is fully up only on the completion screen. */
+const MAX_SUN_ELEVATION = 0.8;
 
 type Props = {
   kind: MissionProgress['kind'];
@@ -18,12 +22,15 @@ export function MissionScreen({
   completedRatio,
   children,
 }: Props): ReactNode {
+  const isShortScreen = useIsShortScreen();
+  // A quiz has its keys at the bottom, so the sun rises above them.
+  const hasKeys = kind === 'quiz' && completedRatio < 1;
+  const raisedHorizonRatio = isShortScreen ? 0.55 : 0.59;
   return (
     <Screen
       phase={completedRatio > 0 ? 'dawn' : 'night'}
-      // A quiz has its keys at the bottom, so the sun rises above them.
-      horizonRatio={kind === 'quiz' ? 0.59 : 0.83}
-      sunElevation={completedRatio}
+      horizonRatio={hasKeys ? raisedHorizonRatio : 0.83}
+      sunElevation={completedRatio * MAX_SUN_ELEVATION}
     >
       <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
         {children}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { LIMITED_FONT_SCALE, spacing } from '../../../config/theme';
@@ -33,6 +33,8 @@ export function AlarmEditorPage({
   const [sheetIndex, setSheetIndex] = useState<number>();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 
+  const closeSheet = useCallback(() => setSheetIndex(undefined), []);
+
   function openSheet(index: number): void {
     Keyboard.dismiss();
     setSheetIndex(index);
@@ -42,7 +44,6 @@ export function AlarmEditorPage({
     const missions = [...draft.missions];
     missions[index] = mission;
     updateDraft({ missions });
-    setSheetIndex(undefined);
   }
 
   return (
@@ -107,7 +108,7 @@ export function AlarmEditorPage({
         <MissionSheet
           initialMission={draft.missions[sheetIndex]}
           onConfirm={(mission) => storeMission(sheetIndex, mission)}
-          onClose={() => setSheetIndex(undefined)}
+          onClose={closeSheet}
         />
       )}
       {isDeleteDialogOpen && savedAlarm && (
@@ -120,7 +121,7 @@ export function AlarmEditorPage({
       {editor.isConfirmingDiscard && (
         <ConfirmDialog
           title="Discard changes?"
-          message="This alarm has changes that aren’t saved."
+          message="Your changes aren’t saved yet."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           onConfirm={editor.closeEditor}

@@ -1,9 +1,7 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
-  FadeIn,
-  SlideInDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -16,22 +14,48 @@ import { AppText } from '../../components/AppText';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 
 const DISMISS_DISTANCE = 80;
-const SCRIM_ENTRANCE = FadeIn.duration(200);
-const SHEET_ENTRANCE = SlideInDown.duration(250);
+const TRANSITION_MS = 300;
 
-type Props = { title: string; onClose: () => void; children: ReactNode };
+type Props = {
+  title: string;
+  /** Set to false to start the closing transition. */
+  isOpen: boolean;
+  onRequestClose: () => void;
+  onClosed: () => void;
+  children: ReactNode;
+};
 
 /**
  * A sheet over the current screen. It is not a `Modal`, because a modal would
- * cover a screen that is pushed from inside it.
+ * cover a screen that is pushed from inside it. It blocks touches until it has
+ * closed, so that a double tap cannot reach the screen below.
  */
-export function BottomSheet({ title, onClose, children }: Props): ReactNode {
+export function BottomSheet({
+  title,
+  isOpen,
+  onRequestClose,
+  onClosed,
+  children,
+}: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const openRatio = useSharedValue(0);
   const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: dragOffset.get() }],
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: openRatio.get() }));
+  const sheetStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: dragOffset.get() + (1 - openRatio.get()) * height },
+    ],
   }));
-  useAndroidBackButton(onClose);
+  useAndroidBackButton(onRequestClose);
+
+  useEffect(() => {
+    openRatio.set(
+      withTiming(isOpen ? 1 : 0, { duration: TRANSITION_MS }, (isFinished) => {
+        if (isFinished && !isOpen) scheduleOnRN(onClosed);
+      }),
+    );
+  }, [isOpen, onClosed, openRatio]);
 
   const drag = Gesture.Pan()
     .onUpdate(({ translationY }) => {
@@ -40,41 +64,45 @@ export function BottomSheet({ title, onClose, children }: Props): ReactNode {
     })
     .onEnd(({ translationY }) => {
       'worklet';
-      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      if (translationY > DISMISS_DISTANCE) scheduleOnRN(onRequestClose);
       else dragOffset.set(withTiming(0));
     });
+
+  function handleScrimPress(): void {
+    // The second tap of a double tap must not close the sheet that the first opened.
+    if (openRatio.get() === 1) onRequestClose();
+  }
 
   return (
     <View
       style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={onRequestClose}
     >
-      <Animated.View entering={SCRIM_ENTRANCE} style={StyleSheet.absoluteFill}>
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={onClose}
+          onPress={handleScrimPress}
           style={styles.scrim}
         />
       </Animated.View>
-      <Animated.View entering={SHEET_ENTRANCE} style={styles.container}>
-        <Animated.View
-          style={[
-            styles.sheet,
-            { paddingBottom: insets.bottom + spacing.md },
-            dragStyle,
-          ]}
-        >
-          <GestureDetector gesture={drag}>
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <AppText variant="heading" role="heading">
-                {title}
-              </AppText>
-            </View>
-          </GestureDetector>
-          {children}
-        </Animated.View>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { paddingBottom: insets.bottom + spacing.md },
+          !isOpen && styles.closingSheet,
+          sheetStyle,
+        ]}
+      >
+        <GestureDetector gesture={drag}>
+          <View style={styles.header}>
+            <View style={styles.handle} />
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+          </View>
+        </GestureDetector>
+        {children}
       </Animated.View>
     </View>
   );
@@ -88,7 +116,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  container: { flexShrink: 1 },
+
   sheet: {
     flexShrink: 1,
     paddingHorizontal: spacing.lg,
@@ -96,6 +124,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  closingSheet: { pointerEvents: 'none' },
   header: { gap: spacing.md, paddingVertical: spacing.md },
   handle: {
     width: 40,

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { MIN_TOUCH_SIZE } from '../../../config/theme';
 import {
   COUNT_RANGES,
   createDefaultMission,
   type OptionalMission,
 } from '../../../domain/alarm/mission';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { DifficultyPickerRow } from '../../components/DifficultyPickerRow';
@@ -19,6 +21,11 @@ import { MissionTypePicker } from './MissionTypePicker';
 import { StepperRow } from './StepperRow';
 
 const COUNT_LABELS = { math: 'Problems', logic: 'Questions', pushups: 'Reps' };
+
+const DESCRIPTIONS = {
+  logic: 'Sequences, odd one out, true or false.',
+  pushups: 'Nothing is recorded or sent.',
+};
 
 type Props = {
   /** The mission to edit. Without it, the sheet adds one. */
@@ -38,6 +45,7 @@ export function MissionSheet({
   const defaultDifficulty = useSettingsStore(
     (state) => state.settings.defaultDifficulty,
   );
+  const [isOpen, setIsOpen] = useState(true);
   const [mission, setMission] = useState(
     initialMission ?? createDefaultMission('math', defaultDifficulty),
   );
@@ -52,6 +60,7 @@ export function MissionSheet({
 
   async function confirmMission(): Promise<void> {
     onConfirm(mission);
+    setIsOpen(false);
     if (!(await requestCameraIfNeeded())) showErrorToast('cameraDenied');
   }
 
@@ -63,7 +72,9 @@ export function MissionSheet({
   return (
     <BottomSheet
       title={initialMission ? 'Edit mission' : 'Add a mission'}
-      onClose={onClose}
+      isOpen={isOpen}
+      onRequestClose={() => setIsOpen(false)}
+      onClosed={onClose}
     >
       <ScrollColumn>
         <MissionTypePicker
@@ -73,18 +84,19 @@ export function MissionSheet({
           }
         />
         <View>
-          {mission.difficulty && (
-            <>
-              <DifficultyPickerRow
-                label="Difficulty"
-                value={mission.difficulty}
-                onChange={(difficulty) =>
-                  setMission({ ...mission, difficulty })
-                }
-              />
-              <Divider />
-            </>
+          {/* Every type has a first row, so the tiles stay where they are. */}
+          {mission.type === 'math' ? (
+            <DifficultyPickerRow
+              label="Difficulty"
+              value={mission.difficulty ?? defaultDifficulty}
+              onChange={(difficulty) => setMission({ ...mission, difficulty })}
+            />
+          ) : (
+            <View style={styles.description}>
+              <AppText color="secondary">{DESCRIPTIONS[mission.type]}</AppText>
+            </View>
           )}
+          <Divider />
           <StepperRow
             label={COUNT_LABELS[mission.type]}
             value={mission.count}
@@ -101,3 +113,7 @@ export function MissionSheet({
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+});

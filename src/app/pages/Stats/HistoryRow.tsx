@@ -54,7 +54,7 @@ export function HistoryRow({ morning, isFirst, isLast }: Props): ReactNode {
       ) : (
         <Divider />
       )}
-      <View accessible style={styles.row}>
+      <View accessible>
         <ListRow title={title} detail={formatDetail(morning)}>
           {state === 'completed' ? (
             <AppText variant="bodyStrong">
@@ -83,5 +83,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: 0,
   },
   heading: { marginTop: spacing.md },
-  row: { paddingVertical: 2 },
 });
