@@ -62,13 +62,18 @@ function stepAlongAxis(
 export function dragMarker(maze: Maze, start: Point, delta: Point): Point {
   const majorAxis = Math.abs(delta.x) >= Math.abs(delta.y) ? 'x' : 'y';
   const minorAxis = majorAxis === 'x' ? 'y' : 'x';
-  const stepCount = Math.ceil(Math.abs(delta[majorAxis]) / MAX_STEP_LENGTH);
+  // The corridor around a cut corner is as long as the Manhattan length of the
+  // cut. With any shorter length, the marker falls behind the finger at each turn.
+  const length = Math.abs(delta.x) + Math.abs(delta.y);
+  const stepCount = Math.ceil(length / MAX_STEP_LENGTH);
+  const majorStep = (Math.sign(delta[majorAxis]) * length) / stepCount;
+  const minorStep = (majorStep * delta[minorAxis]) / delta[majorAxis];
 
   let position = start;
   for (let stepIndex = 0; stepIndex < stepCount; stepIndex++) {
     position =
-      stepAlongAxis(maze, position, majorAxis, delta[majorAxis] / stepCount) ??
-      stepAlongAxis(maze, position, minorAxis, delta[minorAxis] / stepCount) ??
+      stepAlongAxis(maze, position, majorAxis, majorStep) ??
+      stepAlongAxis(maze, position, minorAxis, minorStep) ??
       position;
     // A fast drag must not pass through the exit.
     if (getNearestCell(maze.size, position) === getExitCell(maze.size)) break;
