@@ -1,6 +1,7 @@
 /**
  * The odd-one-out word list. No word belongs to two categories (orange,
- * turkey), and no category is a subset of another (birds, animals).
+ * turkey) or forms a second group with words of another (doctor, nurse,
+ * ambulance), and no category is a subset of another (birds, animals).
  */
 // prettier-ignore
 export const WORD_CATEGORIES = {
@@ -8,14 +9,14 @@ export const WORD_CATEGORIES = {
   fruits: ['Apple', 'Banana', 'Grape', 'Mango', 'Pear', 'Melon', 'Pineapple', 'Papaya', 'Strawberry', 'Grapefruit'],
   colours: ['Red', 'Blue', 'Green', 'Yellow', 'Purple', 'Pink', 'Brown', 'Black', 'White', 'Grey'],
   countries: ['France', 'Brazil', 'Japan', 'Canada', 'Egypt', 'India', 'Mexico', 'Spain', 'Kenya', 'Norway'],
-  vehicles: ['Car', 'Bus', 'Truck', 'Bicycle', 'Tram', 'Taxi', 'Van', 'Scooter', 'Tractor', 'Ambulance'],
+  vehicles: ['Car', 'Bus', 'Truck', 'Bicycle', 'Tram', 'Taxi', 'Van', 'Scooter', 'Limousine', 'Motorbike'],
   instruments: ['Piano', 'Guitar', 'Violin', 'Flute', 'Trumpet', 'Cello', 'Harp', 'Banjo', 'Clarinet', 'Saxophone'],
   clothes: ['Shirt', 'Jacket', 'Skirt', 'Sweater', 'Jeans', 'Scarf', 'Coat', 'Dress', 'Trousers', 'Blouse'],
-  furniture: ['Chair', 'Table', 'Sofa', 'Desk', 'Bed', 'Wardrobe', 'Stool', 'Bookcase', 'Cupboard', 'Bench'],
+  furniture: ['Chair', 'Table', 'Sofa', 'Desk', 'Bed', 'Armchair', 'Stool', 'Bookcase', 'Cupboard', 'Bench'],
   bodyParts: ['Elbow', 'Knee', 'Shoulder', 'Ankle', 'Wrist', 'Nose', 'Chin', 'Thumb', 'Ear', 'Forehead'],
-  sports: ['Tennis', 'Football', 'Hockey', 'Golf', 'Rugby', 'Baseball', 'Boxing', 'Volleyball', 'Judo', 'Badminton'],
-  jobs: ['Doctor', 'Teacher', 'Farmer', 'Pilot', 'Nurse', 'Chef', 'Lawyer', 'Dentist', 'Plumber', 'Baker'],
+  sports: ['Tennis', 'Football', 'Hockey', 'Basketball', 'Rugby', 'Baseball', 'Boxing', 'Volleyball', 'Judo', 'Badminton'],
+  jobs: ['Doctor', 'Teacher', 'Journalist', 'Pilot', 'Nurse', 'Chef', 'Lawyer', 'Dentist', 'Accountant', 'Baker'],
   tools: ['Hammer', 'Wrench', 'Pliers', 'Screwdriver', 'Chisel', 'Drill', 'Shovel', 'Axe', 'Crowbar', 'Rake'],
-  weather: ['Rain', 'Snow', 'Fog', 'Thunder', 'Hail', 'Wind', 'Storm', 'Drizzle', 'Blizzard', 'Sleet'],
+  weather: ['Rain', 'Snow', 'Fog', 'Thunder', 'Hail', 'Lightning', 'Storm', 'Drizzle', 'Blizzard', 'Sleet'],
   months: ['January', 'February', 'April', 'June', 'July', 'August', 'September', 'October', 'November', 'December'],
 };
