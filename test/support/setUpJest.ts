@@ -22,3 +22,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// jest-expo has no mock of expo-audio's native classes.
+jest.mock('expo-audio', () => {
+  const previewPlayer = { play: jest.fn(), replace: jest.fn() };
+  return {
+    createAudioPlayer: jest.fn(),
+    setAudioModeAsync: jest.fn(async () => undefined),
+    useAudioPlayer: () => previewPlayer,
+  };
+});
+
+jest.mock('expo-haptics');
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useCalendars: jest.fn(),
+}));
