@@ -2,6 +2,7 @@ import { AppState, Platform } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getNextOccurrence } from '../src/domain/alarm/nextOccurrence';
 import { createLoopPlayer, type LoopPlayer } from '../src/services/loopPlayer';
 import { createStorage } from '../src/storage/storage';
 import type { DeviceState } from './fakes/deviceState';
@@ -73,8 +74,13 @@ export async function loadDevEnvironment(): Promise<StoreApi<DevEnvironment>> {
 
     async loadSampleHistory() {
       get().forceQuitApp();
+      // The history ends the day before the next 07:00, so that the next morning continues its streak.
+      const nextMorning = getNextOccurrence(
+        { hour: 7, minute: 0, repeatDays: [] },
+        new Date(device.clock.getNow()),
+      );
       const mornings = createSampleMornings(
-        device.clock.getNow(),
+        nextMorning.getTime(),
         SAMPLE_DAY_COUNT,
       );
       await storeSampleHistory(

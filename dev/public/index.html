@@ -22,6 +22,9 @@
       * {
         scrollbar-width: none;
       }
+      input {
+        outline: none;
+      }
       /* In a browser, the picker is a select element. */
       select {
         appearance: none;

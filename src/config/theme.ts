@@ -15,7 +15,7 @@ export const colors = {
   accentGlow: 'rgba(255,215,0,0.3)',
   text: '#FFFFFF',
   secondary: '#E2DDF5',
-  muted: '#ABA6C4',
+  muted: '#C2BDDA',
   error: '#FFB3BA',
   success: '#7CF0B0',
   banner: '#FFF5CD',

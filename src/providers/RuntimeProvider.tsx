@@ -21,9 +21,10 @@ export function RuntimeProvider({ services, children }: Props): ReactNode {
   });
 
   useEffect(() => {
+    // `inactive` counts as foreground, so that a system alert does not restart a mission's timeouts.
     const stopRuntime = runtime.start(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (appState) =>
-      runtime.setForeground(appState === 'active'),
+      runtime.setForeground(appState !== 'background'),
     );
     return () => {
       subscription.remove();

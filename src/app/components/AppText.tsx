@@ -12,6 +12,9 @@ import {
 /** The largest system font scale that `AppText` applies. A screen that cannot scroll lowers it. */
 export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
+/** Text that is already large scales less, so that one word still fits a narrow screen. */
+const LARGE_FONT_SIZE = 36;
+
 export type AppTextProps = TextProps & {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -27,10 +30,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const maxFontScale = useContext(MaxFontScaleContext);
-  const isLarge = variant === 'display' || variant === 'title';
+  const variantMaxScale = Math.max(
+    LIMITED_FONT_SCALE,
+    LARGE_FONT_SIZE / typography[variant].fontSize,
+  );
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : maxFontScale}
+      maxFontSizeMultiplier={Math.min(variantMaxScale, maxFontScale)}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -9,6 +9,9 @@ import { Screen } from '../Screen';
 /** The sun is fully up only on the completion screen. */
 const MAX_SUN_ELEVATION = 0.8;
 
+/** Above this, the feedback does not fit between the problem and the keys of a short screen. */
+const SHORT_QUIZ_FONT_SCALE = 1.1;
+
 type Props = {
   kind: MissionProgress['kind'];
   /** The fraction of the missions that is cleared. */
@@ -32,7 +35,11 @@ export function MissionScreen({
       horizonRatio={hasKeys ? raisedHorizonRatio : 0.83}
       sunElevation={completedRatio * MAX_SUN_ELEVATION}
     >
-      <MaxFontScaleContext value={LIMITED_FONT_SCALE}>
+      <MaxFontScaleContext
+        value={
+          hasKeys && isShortScreen ? SHORT_QUIZ_FONT_SCALE : LIMITED_FONT_SCALE
+        }
+      >
         {children}
       </MaxFontScaleContext>
     </Screen>

@@ -41,9 +41,7 @@ export function CompletionPage(): ReactNode {
                 text={formatDuration(durationSec)}
                 maxFontSize={isShortScreen ? 52 : 72}
               />
-              <AppText color="secondary" isCentered>
-                from first ring to maze exit
-              </AppText>
+              <AppText isCentered>from first ring to maze exit</AppText>
             </>
           )}
         </View>

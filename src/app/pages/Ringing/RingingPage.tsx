@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../../config/theme';
+import { LIMITED_FONT_SCALE, spacing } from '../../../config/theme';
 import { canSnooze } from '../../../domain/session/mercySnooze';
 import { getTimeOfDay } from '../../../utils/formatTime';
 import { AppText } from '../../components/AppText';
@@ -40,7 +40,11 @@ export function RingingPage(): ReactNode {
             time={getTimeOfDay(now)}
             fontSize={Math.min(96, width * TIME_FONT_TO_WIDTH_RATIO)}
           />
-          <AppText variant="subheading" isCentered>
+          <AppText
+            variant="subheading"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            isCentered
+          >
             {alarm.label ?? 'Time to get up'}
           </AppText>
           <MissionChips
