@@ -1,4 +1,4 @@
-import { createRange } from '../arrays';
+import { createRange, getItem } from '../arrays';
 import { createRandom, type Random } from '../random';
 import type { LogicKind, Problem } from './problem';
 import { WORD_CATEGORIES } from './wordCategories';
@@ -7,40 +7,45 @@ const CHOICE_COUNT = 4;
 const VISIBLE_TERM_COUNT = 5;
 
 type Question = Omit<Problem, 'kind' | 'seed'>;
-type Sequence = { getTerm: (index: number) => number; choiceSpacing: number };
 
-function drawArithmeticSequence(random: Random): Sequence {
-  const firstTerm = random.drawInteger(1, 60);
+/** One sequence for each choice. They share a rule and differ in their first term. */
+type SequenceFamily = (choiceIndex: number, termIndex: number) => number;
+
+function drawArithmeticFamily(random: Random): SequenceFamily {
+  const lowestFirstTerm = random.drawInteger(1, 60);
   const difference = random.drawInteger(4, 15);
-  return {
-    getTerm: (index) => firstTerm + difference * index,
-    choiceSpacing: Math.floor(difference / CHOICE_COUNT),
-  };
+  const choiceSpacing = Math.floor(difference / CHOICE_COUNT);
+  return (choiceIndex, termIndex) =>
+    lowestFirstTerm + choiceSpacing * choiceIndex + difference * termIndex;
 }
 
-function drawGeometricSequence(random: Random): Sequence {
+function drawGeometricFamily(random: Random): SequenceFamily {
   const ratio = random.drawInteger(2, 3);
-  const firstTerm = random.drawInteger(1, ratio === 2 ? 25 : 8);
-  return {
-    getTerm: (index) => firstTerm * ratio ** index,
-    choiceSpacing: firstTerm * ratio ** 2,
-  };
+  const lowestFirstTerm = random.drawInteger(1, ratio === 2 ? 22 : 5);
+  return (choiceIndex, termIndex) =>
+    (lowestFirstTerm + choiceIndex) * ratio ** termIndex;
 }
 
 function drawSequenceQuestion(random: Random): Question {
-  const { getTerm, choiceSpacing } = random.drawBoolean()
-    ? drawArithmeticSequence(random)
-    : drawGeometricSequence(random);
-  const prompt = `${createRange(VISIBLE_TERM_COUNT).map(getTerm).join(', ')}, ?`;
-  const answer = getTerm(VISIBLE_TERM_COUNT);
-
-  // The choices are evenly spaced and the answer has a uniform rank among
-  // them, so the choices alone reveal nothing.
-  const answerIndex = random.drawInteger(0, CHOICE_COUNT - 1);
-  const choices = createRange(CHOICE_COUNT).map((index) =>
-    String(answer + (index - answerIndex) * choiceSpacing),
+  const getTerm = random.drawBoolean()
+    ? drawArithmeticFamily(random)
+    : drawGeometricFamily(random);
+  const choices = createRange(CHOICE_COUNT).map((choiceIndex) =>
+    String(getTerm(choiceIndex, VISIBLE_TERM_COUNT)),
   );
-  return { prompt, choices, answer: String(answer), key: prompt };
+
+  // answerIndex is drawn after the choices, so they reveal nothing about it.
+  const answerIndex = random.drawInteger(0, CHOICE_COUNT - 1);
+  const terms = createRange(VISIBLE_TERM_COUNT).map((termIndex) =>
+    getTerm(answerIndex, termIndex),
+  );
+  const prompt = `${terms.join(', ')}, ?`;
+  return {
+    prompt,
+    choices,
+    answer: getItem(choices, answerIndex),
+    key: prompt,
+  };
 }
 
 function drawOddOneOutQuestion(random: Random): Question {

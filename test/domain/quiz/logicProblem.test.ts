@@ -98,6 +98,21 @@ describe('a sequence question', () => {
 
     expectUniformIndexes(ranks, 4);
   });
+
+  it('cannot be answered by memorizing the answers of earlier choices', () => {
+    const memorizedAnswers = new Map(
+      problems
+        .slice(0, 3000)
+        .map(({ choices, answer }) => [choices.join(), answer]),
+    );
+    const laterProblems = problems.slice(3000);
+
+    const solved = laterProblems.filter(
+      ({ choices, answer }) => memorizedAnswers.get(choices.join()) === answer,
+    );
+
+    expect(solved.length / laterProblems.length).toBeLessThan(0.3);
+  });
 });
 
 describe('WORD_CATEGORIES', () => {
