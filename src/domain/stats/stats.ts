@@ -14,24 +14,25 @@ export type DailyDuration = {
   durationSec: number | null;
 };
 
+type MissionTotal = { type: MissionType; count: number; latestAt: number };
+
 /** Returns the most often completed type other than the maze. A tie goes to the most recent. */
 export function getFavoriteMission(
   mornings: Morning[],
 ): MissionType | undefined {
-  const totals = new Map<MissionType, { count: number; latestAt: number }>();
+  const totals: Partial<Record<MissionType, MissionTotal>> = {};
   for (const { results } of mornings) {
     for (const { type, completedAt } of results) {
       if (type === 'maze' || completedAt === undefined) continue;
-      const total = totals.get(type) ?? { count: 0, latestAt: completedAt };
+      const total = (totals[type] ??= { type, count: 0, latestAt: 0 });
       total.count += 1;
-      total.latestAt = Math.max(total.latestAt, completedAt);
-      totals.set(type, total);
+      if (completedAt > total.latestAt) total.latestAt = completedAt;
     }
   }
-  const [favorite] = [...totals].sort(
-    ([, a], [, b]) => b.count - a.count || b.latestAt - a.latestAt,
+  const [favorite] = Object.values(totals).sort(
+    (a, b) => b.count - a.count || b.latestAt - a.latestAt,
   );
-  return favorite?.[0];
+  return favorite?.type;
 }
 
 /**
