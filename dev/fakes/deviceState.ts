@@ -21,12 +21,16 @@ export type DeviceState = {
   cameraMode: FakeCameraMode;
   mediaVolume: number;
   primaryAlarms: PrimaryAlarm[];
+  /** The primary alarms that are unregistered until the permission returns. */
+  suspendedAlarms: PrimaryAlarm[];
   backupFireAt?: number;
   backupFireCount: number;
   /** The unacknowledged occurrences. */
   occurrences: FiredOccurrence[];
   /** Every occurrence that has fired, so that none fires twice. */
   firedOccurrenceIds: string[];
+  /** Stored, so that a clock rollback cannot make an occurrence live again. */
+  timedOutOccurrenceIds: string[];
   scheduleCallCount: number;
 };
 
@@ -40,8 +44,10 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   cameraMode: 'pushups',
   mediaVolume: 1,
   primaryAlarms: [],
+  suspendedAlarms: [],
   backupFireCount: 0,
   occurrences: [],
   firedOccurrenceIds: [],
+  timedOutOccurrenceIds: [],
   scheduleCallCount: 0,
 };

@@ -6,11 +6,11 @@ import {
 } from '../../src/services/alarmScheduler';
 import type { Clock } from '../../src/services/clock';
 import { createTimer } from '../../src/state/timers';
-import type { DeviceState, DeviceStore } from './deviceState';
+import type { DeviceState, DeviceStore, PrimaryAlarm } from './deviceState';
 import {
   findNextPrimaryAlarm,
   fireDueAlarms,
-  isOccurrenceLive,
+  getLiveOccurrences,
   moveToNextOccurrence,
 } from './fireDueAlarms';
 
@@ -20,7 +20,7 @@ export type FakeAlarmScheduler = AlarmScheduler & {
   stopOccurrences(occurrenceIds: string[]): Promise<void>;
   /** Emits the event although nothing fired, as a duplicate event does. */
   emitAlarmFiredEvent(): void;
-  /** Revoking the permission deletes the primary alarms, as it does on a phone. */
+  /** Revoking the permission unregisters every alarm. Granting it registers their next occurrences. */
   setPermissionStatus(status: PermissionStatus): void;
   /** Changes the wall clock, as the user can in the system settings. */
   shiftWallClock(offsetMs: number): void;
@@ -83,10 +83,14 @@ export function createFakeAlarmScheduler(
   }
 
   function setPermissionStatus(permissionStatus: PermissionStatus): void {
-    updateState(({ primaryAlarms }) => ({
-      permissionStatus,
-      primaryAlarms: canScheduleAlarms(permissionStatus) ? primaryAlarms : [],
-    }));
+    updateState(({ primaryAlarms, suspendedAlarms }) => {
+      const alarms = [...primaryAlarms, ...suspendedAlarms].map((alarm) =>
+        moveToNextOccurrence(alarm, clock.getNow()),
+      );
+      return canScheduleAlarms(permissionStatus)
+        ? { permissionStatus, primaryAlarms: alarms, suspendedAlarms: [] }
+        : { permissionStatus, primaryAlarms: [], suspendedAlarms: alarms };
+    });
   }
 
   processDueAlarms();
@@ -112,10 +116,11 @@ export function createFakeAlarmScheduler(
     },
 
     async cancel(systemAlarmId) {
-      updateState(({ primaryAlarms }) => ({
-        primaryAlarms: primaryAlarms.filter(
-          (alarm) => alarm.systemAlarmId !== systemAlarmId,
-        ),
+      const isOtherAlarm = (alarm: PrimaryAlarm): boolean =>
+        alarm.systemAlarmId !== systemAlarmId;
+      updateState(({ primaryAlarms, suspendedAlarms }) => ({
+        primaryAlarms: primaryAlarms.filter(isOtherAlarm),
+        suspendedAlarms: suspendedAlarms.filter(isOtherAlarm),
       }));
     },
 
@@ -126,13 +131,11 @@ export function createFakeAlarmScheduler(
     },
 
     async pushBackup(sessionId, delayMs = BACKUP_DELAY_MS) {
-      const now = clock.getNow();
-      const occurrence = store
-        .getState()
-        .occurrences.find(({ id }) => id === sessionId);
-      if (occurrence && isOccurrenceLive(occurrence, now)) {
-        updateState(() => ({ backupFireAt: now + delayMs }));
-      }
+      updateState((state) =>
+        getLiveOccurrences(state).some(({ id }) => id === sessionId)
+          ? { backupFireAt: clock.getNow() + delayMs }
+          : {},
+      );
     },
 
     async getFiredOccurrences() {

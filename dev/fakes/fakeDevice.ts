@@ -29,7 +29,12 @@ export type FakeDevice = {
   clock: FakeClock;
   scheduler: FakeAlarmScheduler;
   skipToNextAlarm(): void;
-  startProcess(player: LoopPlayer, isForeground: () => boolean): FakeProcess;
+  /** `processScheduler` can wrap `scheduler` to intercept the calls of this process. */
+  startProcess(
+    player: LoopPlayer,
+    isForeground: () => boolean,
+    processScheduler?: FakeAlarmScheduler,
+  ): FakeProcess;
 };
 
 export function createFakeDevice(
@@ -50,6 +55,7 @@ export function createFakeDevice(
   function startProcess(
     player: LoopPlayer,
     isForeground: () => boolean,
+    processScheduler = scheduler,
   ): FakeProcess {
     let isAlive = true;
     const processClock: Clock = {
@@ -62,15 +68,15 @@ export function createFakeDevice(
     return {
       services: {
         clock: processClock,
-        alarmScheduler: scheduler,
+        alarmScheduler: processScheduler,
         alarmRinger: createInAppRinger({
           clock: processClock,
           player,
           isForeground,
           pushBackup: (sessionId, delayMs) =>
-            scheduler.pushBackup(sessionId, delayMs),
+            processScheduler.pushBackup(sessionId, delayMs),
           stopOccurrences: (occurrenceIds) =>
-            scheduler.stopOccurrences(occurrenceIds),
+            processScheduler.stopOccurrences(occurrenceIds),
           getAudioOutput: async () => ({
             volume: store.getState().mediaVolume,
             isSpeaker: true,

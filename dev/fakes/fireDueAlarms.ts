@@ -2,17 +2,18 @@
 
 import { getNextOccurrence } from '../../src/domain/alarm/nextOccurrence';
 import type { FiredOccurrence } from '../../src/domain/session/occurrence';
-import {
-  BACKUP_DELAY_MS,
-  SESSION_TIMEOUT_MS,
-} from '../../src/domain/session/timing';
+import { BACKUP_DELAY_MS, hasTimedOut } from '../../src/domain/session/timing';
+import { canScheduleAlarms } from '../../src/services/alarmScheduler';
 import type { DeviceState, PrimaryAlarm } from './deviceState';
 
-export function isOccurrenceLive(
-  { stoppedAt, rangAt }: FiredOccurrence,
-  now: number,
-): boolean {
-  return stoppedAt === undefined && now - rangAt < SESSION_TIMEOUT_MS;
+export function getLiveOccurrences({
+  occurrences,
+  timedOutOccurrenceIds,
+}: DeviceState): FiredOccurrence[] {
+  return occurrences.filter(
+    ({ id, stoppedAt }) =>
+      stoppedAt === undefined && !timedOutOccurrenceIds.includes(id),
+  );
 }
 
 export function moveToNextOccurrence(
@@ -56,9 +57,20 @@ function firePrimaryAlarm(
   };
 }
 
+function applyTimeouts(state: DeviceState, now: number): DeviceState {
+  const timedOutIds = getLiveOccurrences(state)
+    .filter(({ rangAt }) => hasTimedOut(rangAt, now))
+    .map(({ id }) => id);
+  return {
+    ...state,
+    timedOutOccurrenceIds: [...state.timedOutOccurrenceIds, ...timedOutIds],
+  };
+}
+
 function updateBackupAlarm(state: DeviceState, now: number): DeviceState {
   if (
-    !state.occurrences.some((occurrence) => isOccurrenceLive(occurrence, now))
+    getLiveOccurrences(state).length === 0 ||
+    !canScheduleAlarms(state.permissionStatus)
   ) {
     return { ...state, backupFireAt: undefined };
   }
@@ -83,5 +95,5 @@ export function fireDueAlarms(
     state = firePrimaryAlarm(state, alarm);
     alarm = findNextPrimaryAlarm(state);
   }
-  return updateBackupAlarm(state, now);
+  return updateBackupAlarm(applyTimeouts(state, now), now);
 }
