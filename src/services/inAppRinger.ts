@@ -41,24 +41,24 @@ export function createInAppRinger({
 
   async function updateSoundAndBackup(request: RingRequest): Promise<void> {
     const { sessionId, soundId, volumeRamp, rangAt } = request;
+    await player.play(
+      soundId,
+      volumeRamp ? getRampVolume(clock.getNow() - rangAt) : 1,
+    );
     const output = await getAudioOutput();
     if (request !== activeRequest) return;
 
     const isVolumeLow = output.volume < MIN_AUDIBLE_VOLUME;
     lowVolumeListeners.forEach((listener) => listener(isVolumeLow));
-    await player.play(
-      soundId,
-      volumeRamp ? getRampVolume(clock.getNow() - rangAt) : 1,
-    );
 
-    const isAudible =
-      request === activeRequest &&
-      isForeground() &&
-      output.isSpeaker &&
-      !isVolumeLow;
-    if (isAudible && clock.getUptimeMs() >= nextPushUptimeMs) {
-      nextPushUptimeMs = clock.getUptimeMs() + BACKUP_PUSH_INTERVAL_MS;
+    const isAudible = isForeground() && output.isSpeaker && !isVolumeLow;
+    if (!isAudible || clock.getUptimeMs() < nextPushUptimeMs) return;
+    nextPushUptimeMs = clock.getUptimeMs() + BACKUP_PUSH_INTERVAL_MS;
+    try {
       await enqueuePush(() => pushBackup(sessionId));
+    } catch (error) {
+      nextPushUptimeMs = 0;
+      throw error;
     }
   }
 
