@@ -10,8 +10,11 @@ import {
 import { MAZE_SIZES } from '../domain/maze/generateMaze';
 import { getExitCell } from '../domain/maze/maze';
 import { LOGIC_KINDS } from '../domain/quiz/problem';
-import { FALLBACK_REASONS } from '../domain/session/missionProgress';
-import { SESSION_STATES } from '../domain/session/session';
+import {
+  FALLBACK_REASONS,
+  isMissionComplete,
+} from '../domain/session/missionProgress';
+import { isSessionActive, SESSION_STATES } from '../domain/session/session';
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
@@ -139,13 +142,20 @@ const progressSchema = v.pipe(
   ),
 );
 
-export const openSessionSchema = v.object({
-  ...sessionSchema.entries,
-  alarm: v.pick(alarmSchema, ['label', 'soundId', 'mercyEnabled']),
-  missions: v.pipe(v.array(missionSchema), v.nonEmpty()),
-  progress: progressSchema,
-  results: v.array(resultSchema),
-  recentProblemKeys: strings,
-  mergedOccurrenceIds: strings,
-  snoozeStart: v.optional(v.object({ now: timestamp, uptimeMs: v.number() })),
-});
+export const openSessionSchema = v.pipe(
+  v.object({
+    ...sessionSchema.entries,
+    alarm: v.pick(alarmSchema, ['label', 'soundId', 'mercyEnabled']),
+    missions: v.pipe(v.array(missionSchema), v.nonEmpty()),
+    progress: progressSchema,
+    results: v.array(resultSchema),
+    recentProblemKeys: strings,
+    mergedOccurrenceIds: strings,
+    snoozeStart: v.optional(v.object({ now: timestamp, uptimeMs: v.number() })),
+  }),
+  // A complete mission accepts no input, so the user could not stop the alarm.
+  v.check(
+    (session) =>
+      !isSessionActive(session) || !isMissionComplete(session.progress),
+  ),
+);
