@@ -72,6 +72,7 @@ export function createSessionStore({
 }: StoreDependencies): StoreApi<SessionState> {
   return createStore((set, get) => {
     let storedSessions: OpenSession[] = [];
+    let newlyCompletedId: string | undefined;
 
     function commitSessions(sessions: OpenSession[]): void {
       set({ sessions });
@@ -87,7 +88,10 @@ export function createSessionStore({
       const active = selectActiveSession(get());
       if (!active) return;
       const updated = applyTransition(active);
-      if (updated.state === 'completed') set({ completedSession: updated });
+      if (updated.state === 'completed') {
+        newlyCompletedId = updated.id;
+        set({ completedSession: updated });
+      }
       commitSessions(
         get().sessions.map((session) =>
           session === active ? updated : session,
@@ -127,15 +131,15 @@ export function createSessionStore({
       dismissCompletion: () => set({ completedSession: undefined }),
 
       reconcileOccurrences(occurrences, alarms, defaultSoundId) {
-        const time = readClock(clock);
-        commitSessions(
-          reconcileSessions(get().sessions, {
-            occurrences,
-            alarms,
-            defaultSoundId,
-            time,
-          }),
-        );
+        const sessions = reconcileSessions(get().sessions, {
+          occurrences,
+          alarms,
+          defaultSoundId,
+          time: readClock(clock),
+          newlyCompletedId,
+        });
+        newlyCompletedId = undefined;
+        commitSessions(sessions);
         if (selectActiveSession(get())) get().dismissCompletion();
       },
 

@@ -10,10 +10,10 @@ import {
 } from './session';
 import {
   abandonSession,
-  completeSession,
   createSession,
+  recoverCompletedSession,
 } from './sessionTransitions';
-import { SESSION_TIMEOUT_MS } from './timing';
+import { hasTimedOut } from './timing';
 
 type ReconcileInput = {
   /** In firing order. */
@@ -21,6 +21,8 @@ type ReconcileInput = {
   alarms: AlarmWithMissions[];
   defaultSoundId: SoundId;
   time: ClockReading;
+  /** The session that the user has completed since the previous reconciliation. */
+  newlyCompletedId?: string;
 };
 
 function mergeOccurrences(
@@ -45,23 +47,25 @@ function updateSessionState(
   // The occurrence of an active session is stopped only if the session ended
   // in an earlier process that could not store that.
   const stoppedAt = occurrences.find(({ id }) => id === session.id)?.stoppedAt;
-  if ((stoppedAt ?? time.now) - session.rangAt >= SESSION_TIMEOUT_MS) {
+  if (hasTimedOut(session.rangAt, stoppedAt ?? time.now)) {
     return abandonSession(session);
   }
-  if (stoppedAt !== undefined) return completeSession(session, stoppedAt);
+  if (stoppedAt !== undefined)
+    return recoverCompletedSession(session, stoppedAt);
   return getSnoozeRemainingMs(session, time) > 0 ? session : endSnooze(session);
 }
 
 function hasFiredDuringSession(
   occurrence: FiredOccurrence,
   session: OpenSession,
+  { newlyCompletedId }: ReconcileInput,
 ): boolean {
   if (session.stoppedAt === undefined) return isSessionActive(session);
-  return (
-    occurrence.stoppedAt === session.stoppedAt ||
-    (occurrence.rangAt >= session.rangAt &&
-      occurrence.rangAt <= session.stoppedAt)
-  );
+  // rangAt is compared only right after the completion. A clock rollback can
+  // give a later occurrence an earlier rangAt, and merging would silence it.
+  return session.id === newlyCompletedId
+    ? occurrence.rangAt <= session.stoppedAt
+    : occurrence.stoppedAt === session.stoppedAt;
 }
 
 /**
@@ -73,30 +77,32 @@ export function reconcileSessions(
   sessions: OpenSession[],
   input: ReconcileInput,
 ): OpenSession[] {
-  const assignedIds = sessions.flatMap(getOccurrenceIds);
+  // Abandonment releases merged occurrences, so it precedes their assignment.
+  const updatedSessions = sessions.map((session) =>
+    updateSessionState(session, input),
+  );
+  const assignedIds = updatedSessions.flatMap(getOccurrenceIds);
   let unassigned = input.occurrences.filter(
     ({ id }) => !assignedIds.includes(id),
   );
 
-  function reconcileSession(session: OpenSession): OpenSession {
-    const updated = updateSessionState(session, input);
+  function assignOccurrences(session: OpenSession): OpenSession {
     const overlapping = unassigned.filter((occurrence) =>
-      hasFiredDuringSession(occurrence, updated),
+      hasFiredDuringSession(occurrence, session, input),
     );
     unassigned = unassigned.filter(
       (occurrence) => !overlapping.includes(occurrence),
     );
-    return mergeOccurrences(updated, overlapping);
+    return mergeOccurrences(session, overlapping);
   }
 
-  const reconciled = sessions.map(reconcileSession);
+  const reconciled = updatedSessions.map(assignOccurrences);
   while (unassigned.length > 0) {
     const occurrence = getItem(unassigned, 0);
     unassigned = unassigned.slice(1);
     const alarm = input.alarms.find(({ id }) => id === occurrence.alarmId);
-    reconciled.push(
-      reconcileSession(createSession(occurrence, alarm, input.defaultSoundId)),
-    );
+    const session = createSession(occurrence, alarm, input.defaultSoundId);
+    reconciled.push(assignOccurrences(updateSessionState(session, input)));
   }
   return reconciled;
 }

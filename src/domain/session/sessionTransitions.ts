@@ -16,6 +16,7 @@ import {
 import { createMissionResult } from './missionResult';
 import type { FiredOccurrence } from './occurrence';
 import type { OpenSession } from './session';
+import { hasTimedOut } from './timing';
 
 const MAX_PUSHUP_RESTORE_COUNT = 1;
 
@@ -70,15 +71,33 @@ export function startMissions(session: OpenSession): OpenSession {
     : session;
 }
 
-export function completeSession(
-  session: OpenSession,
-  stoppedAt: number,
-): OpenSession {
+function completeSession(session: OpenSession, stoppedAt: number): OpenSession {
   const durationMs = stoppedAt - session.rangAt;
   // Only a clock change makes durationMs zero or negative.
   const durationSec =
     durationMs > 0 ? Math.max(1, Math.round(durationMs / 1000)) : undefined;
   return { ...session, state: 'completed', stoppedAt, durationSec };
+}
+
+/** Records the result of the current mission, then starts the next one or completes the session. */
+function completeMission(session: OpenSession, now: number): OpenSession {
+  const results = [...session.results, createMissionResult(session, now)];
+  const currentMissionIndex = session.currentMissionIndex + 1;
+  return currentMissionIndex < session.missions.length
+    ? initializeCurrentMission({ ...session, results, currentMissionIndex })
+    : completeSession({ ...session, results }, now);
+}
+
+/** Rebuilds a completion that was not stored. The results have only the stored attempts. */
+export function recoverCompletedSession(
+  session: OpenSession,
+  stoppedAt: number,
+): OpenSession {
+  let recovered = session;
+  while (recovered.state !== 'completed') {
+    recovered = completeMission(recovered, stoppedAt);
+  }
+  return recovered;
 }
 
 /** Releases the merged occurrences, so that they start a session of their own. */
@@ -97,17 +116,13 @@ export function updateMissionProgress(
   now: number,
 ): OpenSession {
   if (session.state !== 'inMissions') return session;
+  // Input can arrive between a clock change and the next reconciliation.
+  if (hasTimedOut(session.rangAt, now)) return abandonSession(session);
 
   const { recentProblemKeys } =
     progress.kind === 'quiz' ? progress.quiz : session;
   const updated = { ...session, progress, recentProblemKeys };
-  if (!isMissionComplete(progress)) return updated;
-
-  const results = [...session.results, createMissionResult(updated, now)];
-  const currentMissionIndex = session.currentMissionIndex + 1;
-  return currentMissionIndex < session.missions.length
-    ? initializeCurrentMission({ ...updated, results, currentMissionIndex })
-    : completeSession({ ...updated, results }, now);
+  return isMissionComplete(progress) ? completeMission(updated, now) : updated;
 }
 
 export function startFallbackMission(

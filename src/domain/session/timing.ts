@@ -9,6 +9,10 @@ export const VOLUME_RAMP_MS = 30_000;
 
 const RAMP_START_VOLUME = 0.3;
 
+export function hasTimedOut(rangAt: number, now: number): boolean {
+  return now - rangAt >= SESSION_TIMEOUT_MS;
+}
+
 /** Returns the player gain in 0..1. A negative `elapsedMs` (clock change) gives full volume. */
 export function getRampVolume(elapsedMs: number): number {
   if (elapsedMs < 0 || elapsedMs >= VOLUME_RAMP_MS) return 1;
