@@ -157,6 +157,8 @@ export function createAlarmStore(
               {
                 canSchedule,
                 volumeRamp: getVolumeRamp(),
+                areSettingsLoaded:
+                  settingsStore.getState().loadStatus === 'loaded',
               },
             );
             commitAlarms(alarms);

@@ -8,7 +8,7 @@ import type { StoreDependencies } from './storeDependencies';
 
 export type SettingsState = LoadState & {
   settings: Settings;
-  /** Requires loaded settings. */
+  /** Does nothing until the settings are loaded. */
   updateSettings(changes: Partial<Settings>): void;
 };
 
@@ -25,6 +25,7 @@ export function createSettingsStore({
     ),
 
     updateSettings(changes) {
+      if (get().loadStatus !== 'loaded') return;
       const settings = { ...get().settings, ...changes };
       set({ settings });
       storage.writeEntries(serializeEntry(settingsEntry, settings));

@@ -6,6 +6,13 @@ import type { StoreDependencies } from './storeDependencies';
 
 type SyncDependencies = Pick<StoreDependencies, 'alarmScheduler' | 'clock'>;
 
+type SyncOptions = {
+  canSchedule: boolean;
+  volumeRamp: boolean;
+  /** If false, `volumeRamp` is the default and must not replace a scheduled value. */
+  areSettingsLoaded: boolean;
+};
+
 type SyncResult = {
   alarms: AlarmWithMissions[];
   /** Enabled alarms that are not known to have a matching system alarm. */
@@ -40,25 +47,16 @@ export async function scheduleAlarm(
 
 function isFiredOneTimeAlarm(
   alarm: Alarm,
+  systemAlarm: SystemAlarm | undefined,
   occurrences: FiredOccurrence[],
 ): boolean {
-  return (
-    alarm.repeatDays.length === 0 &&
-    occurrences.some(
-      ({ systemAlarmId }) => systemAlarmId === alarm.systemAlarmId,
-    )
-  );
-}
-
-function isUpToDate(
-  systemAlarm: SystemAlarm,
-  alarm: Alarm,
-  volumeRamp: boolean,
-): boolean {
-  // Every edit schedules a new system alarm, so equal ids imply equal fields.
-  return (
-    systemAlarm.systemAlarmId === alarm.systemAlarmId &&
-    systemAlarm.volumeRamp === volumeRamp
+  if (alarm.repeatDays.length > 0) return false;
+  const dueAt = getNextOccurrence(alarm, new Date(alarm.updatedAt)).getTime();
+  return occurrences.some(
+    ({ systemAlarmId, alarmId, scheduledAt }) =>
+      systemAlarmId === alarm.systemAlarmId ||
+      // The stored systemAlarmId is stale if the write after a sync was lost.
+      (!systemAlarm && alarmId === alarm.id && scheduledAt === dueAt),
   );
 }
 
@@ -70,7 +68,7 @@ function isUpToDate(
 export async function syncSystemAlarms(
   dependencies: SyncDependencies,
   storedAlarms: AlarmWithMissions[],
-  { canSchedule, volumeRamp }: { canSchedule: boolean; volumeRamp: boolean },
+  { canSchedule, volumeRamp, areSettingsLoaded }: SyncOptions,
 ): Promise<SyncResult> {
   const { alarmScheduler } = dependencies;
   // In this order, a one-time alarm that fires between the two calls is still
@@ -90,23 +88,33 @@ export async function syncSystemAlarms(
     alarm: AlarmWithMissions,
   ): Promise<AlarmWithMissions> {
     if (!alarm.enabled) return alarm;
-    if (isFiredOneTimeAlarm(alarm, occurrences)) return disableAlarm(alarm);
+    // Every edit schedules a new system alarm, so equal ids imply equal fields.
+    const systemAlarm = systemAlarms.find(
+      ({ systemAlarmId }) => systemAlarmId === alarm.systemAlarmId,
+    );
+    if (isFiredOneTimeAlarm(alarm, systemAlarm, occurrences)) {
+      return disableAlarm(alarm);
+    }
     if (!canSchedule) return markUnscheduled(alarm);
-    if (systemAlarms.some((item) => isUpToDate(item, alarm, volumeRamp)))
+    if (
+      systemAlarm &&
+      (!areSettingsLoaded || systemAlarm.volumeRamp === volumeRamp)
+    ) {
       return alarm;
+    }
     return scheduleAlarm(dependencies, alarm, volumeRamp).catch(() =>
       markUnscheduled(alarm),
     );
   }
 
+  const alarms = await Promise.all(storedAlarms.map(syncAlarm));
   const orphans = systemAlarms.filter(
-    ({ id }) => !storedAlarms.some((alarm) => alarm.id === id && alarm.enabled),
+    ({ id }) => !alarms.some((alarm) => alarm.id === id && alarm.enabled),
   );
   // The next sync retries a cancellation that fails.
   await Promise.allSettled(
     orphans.map(({ systemAlarmId }) => alarmScheduler.cancel(systemAlarmId)),
   );
 
-  const alarms = await Promise.all(storedAlarms.map(syncAlarm));
   return { alarms, unscheduledIds };
 }
