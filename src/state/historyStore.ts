@@ -24,6 +24,9 @@ export function createHistoryStore(
   { storage, reportError }: StoreDependencies,
   streakStore: StoreApi<StreakStoreState>,
 ): StoreApi<HistoryState> {
+  // A session is added repeatedly until it is acknowledged, possibly after a deletion.
+  const deletedIds = new Set<string>();
+
   return createStore((set, get) => ({
     mornings: [],
 
@@ -33,7 +36,8 @@ export function createHistoryStore(
       (mornings) => set({ mornings }),
     ),
 
-    addMornings(additions) {
+    addMornings(candidates) {
+      const additions = candidates.filter(({ id }) => !deletedIds.has(id));
       const mornings = appendMornings(get().mornings, additions);
       set({ mornings });
       writeHistory(storage, mornings, additions);
@@ -49,6 +53,7 @@ export function createHistoryStore(
         reportError('deleteHistoryFailed');
         return false;
       }
+      for (const { id } of get().mornings) deletedIds.add(id);
       set({ mornings: [] });
       streakStore.getState().resetStreak();
       return true;

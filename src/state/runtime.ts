@@ -5,10 +5,11 @@ import type { ClockReading, OpenSession } from '../domain/session/session';
 import { SESSION_TIMEOUT_MS } from '../domain/session/timing';
 import { readClock } from '../services/clock';
 import { createTaskQueue } from '../utils/taskQueue';
-import { archiveSessions } from './archiveSessions';
+import { acknowledgeSessions, archiveSessions } from './archiveSessions';
 import { syncRinger } from './ringerSync';
 import {
   selectActiveSession,
+  selectFinishedSessions,
   selectVisibleSessionState,
   type SessionState,
 } from './sessionStore';
@@ -102,7 +103,8 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
     if (!areAlarmsLoaded) {
       // iOS can launch the app in the background before the first unlock. A
       // session created then would lack its missions.
-      if (!runtimeStore.getState().isForeground) return;
+      const { isForeground, isReady } = runtimeStore.getState();
+      if (!isForeground && !isReady) return;
       await alarmStore.getState().ensureLoaded();
     }
 
@@ -120,7 +122,12 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
   }
 
   async function refreshHistory(): Promise<void> {
-    await archiveSessions(dependencies, stores);
+    const archivedSessions = await archiveSessions(dependencies, stores);
+    // In the session queue, because reconciling an occurrence list that was
+    // read before the acknowledgement would create the session again.
+    await enqueueSessionTask(() =>
+      acknowledgeSessions(dependencies, stores, archivedSessions),
+    );
     if (selectActiveSession(sessionStore.getState())) return;
     await streakStore.getState().ensureLoaded();
     await historyStore.getState().ensureLoaded();
@@ -140,8 +147,6 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
     state: SessionState,
     previousState: SessionState,
   ): void {
-    const session = selectActiveSession(state);
-    const previous = selectActiveSession(previousState);
     // A stored session may have timed out, so it must not ring before it is reconciled.
     if (!runtimeStore.getState().isReady) return;
     if (
@@ -150,12 +155,18 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
     ) {
       applySessionEffects();
     }
-    if (previous && previous.id !== session?.id) void refreshStores();
+    if (
+      selectFinishedSessions(state).length >
+      selectFinishedSessions(previousState).length
+    ) {
+      void refreshStores();
+    }
   }
 
   function setForeground(isForeground: boolean): void {
     runtimeStore.setState({ isForeground });
-    if (isForeground) void refreshStores();
+    // The system can end a background process without notice.
+    void (isForeground ? refreshStores() : storage.flushWrites());
   }
 
   function start(isForeground: boolean): () => void {
@@ -166,6 +177,10 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
         runtimeStore.setState({ isVolumeLow }),
       ),
       sessionStore.subscribe(handleSessionChange),
+      alarmStore.subscribe(({ loadStatus }, previous) => {
+        if (loadStatus === 'loaded' && previous.loadStatus === 'failed')
+          void syncAlarms();
+      }),
       settingsStore.subscribe(({ settings }, previous) => {
         if (settings.volumeRamp !== previous.settings.volumeRamp)
           void syncAlarms();

@@ -21,6 +21,10 @@ export type StreakStoreState = LoadState & {
 export function createStreakStore({
   storage,
 }: StoreDependencies): StoreApi<StreakStoreState> {
+  // An acknowledged session stays in storage if the write that removes it
+  // fails, so its id must stay in countedSessionIds until the next launch.
+  const sessionsById = new Map<string, MorningSession>();
+
   return createStore((set, get) => {
     function commitStreak(streak: StreakState): void {
       set({ streak });
@@ -36,8 +40,12 @@ export function createStreakStore({
         (streak) => set({ streak }),
       ),
 
-      countSessions: (finishedSessions) =>
-        commitStreak(countSessions(get().streak, finishedSessions)),
+      countSessions(finishedSessions) {
+        for (const session of finishedSessions) {
+          sessionsById.set(session.id, session);
+        }
+        commitStreak(countSessions(get().streak, [...sessionsById.values()]));
+      },
 
       resetStreak() {
         const { countedSessionIds } = get().streak;
