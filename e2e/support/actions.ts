@@ -66,12 +66,8 @@ export function readPrompt(page) {
   return page.getByTestId('prompt').textContent();
 }
 
-export async function typeAnswer(page, answer) {
-  for (const digit of String(answer)) await pressButton(page, digit);
-}
-
 export async function submitAnswer(page, answer) {
-  await typeAnswer(page, answer);
+  for (const digit of String(answer)) await pressButton(page, digit);
   await pressButton(page, 'Submit');
 }
 

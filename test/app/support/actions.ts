@@ -58,7 +58,7 @@ export function typeDigits(digits) {
     fireEvent.press(screen.getByLabelText(digit));
 }
 
-export async function submitAnswer(answer) {
+async function submitAnswer(answer) {
   typeDigits(answer);
   await pressButton('Submit');
 }
