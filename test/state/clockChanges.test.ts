@@ -1,3 +1,5 @@
+/** @jest-environment ./test/support/timeZoneEnvironment.js */
+
 import { SESSION_TIMEOUT_MS } from '../../src/domain/session/timing';
 import { ALARM_TIME, EVENING } from '../support/builders';
 import { ALL_KEYS } from '../support/faultyBackend';
@@ -78,6 +80,30 @@ describe('setting the clock forward', () => {
     await advanceTime(30_000);
 
     expect(app.mornings).toMatchObject([{ state: 'abandoned' }]);
+  });
+});
+
+describe('changing the time zone', () => {
+  it('moves an alarm to its local time when the app enters the foreground', async () => {
+    setTimeZone('Europe/London');
+    const app = await launchWithAlarms({ hour: 7 });
+    setTimeZone('America/New_York');
+
+    await app.setForeground(true);
+
+    const [{ fireAt }] = app.deviceState.primaryAlarms;
+    expect(new Date(fireAt).getUTCHours()).toBe(12);
+  });
+
+  it('leaves an active session unchanged', async () => {
+    setTimeZone('Europe/London');
+    const app = await launchRinging();
+    const session = app.activeSession;
+    setTimeZone('Pacific/Honolulu');
+
+    await app.launchApp();
+
+    expect(app.activeSession).toEqual(session);
   });
 });
 
