@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, View, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, View, type TextStyle } from 'react-native';
 
 import { colors, fonts } from '../../../config/theme';
 import type { TimeOfDay } from '../../../domain/alarm/alarm';
@@ -12,7 +12,8 @@ export type TimeInputProps = TimeOfDay & {
 export const selectedTimeStyle: TextStyle = {
   color: colors.text,
   fontFamily: fonts.extraBold,
-  fontSize: 30,
+  // The iOS wheel truncates a label that comes within 20 points of its edges.
+  fontSize: Platform.OS === 'ios' ? 23 : 30,
   textAlign: 'center',
 };
 
@@ -49,6 +50,6 @@ export function TimeColumns({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  column: { width: 80 },
+  column: { flex: 1, maxWidth: Platform.OS === 'ios' ? 100 : 80 },
   separator: { width: 12 },
 });

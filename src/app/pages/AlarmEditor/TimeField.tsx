@@ -13,9 +13,10 @@ import { TIME_WHEEL_HEIGHT, TimeWheels } from './TimeWheels';
 export function TimeField(props: TimeInputProps): ReactNode {
   const { uses24HourClock } = useDeviceCalendar();
 
+  // The iOS wheel draws its own selection band and adjacent rows.
+  if (Platform.OS === 'ios') return <TimeWheels {...props} />;
+
   function renderAdjacentValues(offset: number): ReactNode {
-    // The iOS wheel draws its own adjacent rows.
-    if (Platform.OS === 'ios') return null;
     const hour = formatHour((props.hour + offset + 24) % 24, uses24HourClock);
     const minute = padTwoDigits((props.minute + offset + 60) % 60);
     return (
@@ -61,7 +62,6 @@ const styles = StyleSheet.create({
   field: {
     height: TIME_WHEEL_HEIGHT,
     justifyContent: 'space-evenly',
-    overflow: 'hidden',
   },
   selectionLayer: { position: 'absolute', inset: 0, justifyContent: 'center' },
   selectionBand: {

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Picker } from '@react-native-picker/picker';
 
 import { MIN_TOUCH_SIZE } from '../../../config/theme';
+import type { TimeOfDay } from '../../../domain/alarm/alarm';
 import { createRange } from '../../../domain/arrays';
 import {
   formatHour,
   formatPeriod,
+  formatTime,
   padTwoDigits,
 } from '../../../utils/formatTime';
 import { useDeviceCalendar } from '../../hooks/useDeviceCalendar';
@@ -38,7 +40,7 @@ function Wheel({
       accessibilityLabel={label}
       selectedValue={String(value)}
       onValueChange={(option) => onChange(Number(option))}
-      selectionColor="transparent"
+
       style={styles.wheel}
       itemStyle={styles.item}
     >
@@ -64,6 +66,14 @@ export function TimeWheels({
   const hourInPeriod = hour % hourCount;
   const periodStartHour = hour - hourInPeriod;
 
+  function changeTime(changes: Partial<TimeOfDay>): void {
+    onChange(changes);
+    // VoiceOver does not read the wheels' labels.
+    AccessibilityInfo.announceForAccessibility(
+      formatTime({ hour, minute, ...changes }, uses24HourClock),
+    );
+  }
+
   return (
     <TimeColumns
       hasSeparator
@@ -73,7 +83,7 @@ export function TimeWheels({
           value={hourInPeriod}
           options={createRange(hourCount)}
           formatOption={(option) => formatHour(option, uses24HourClock)}
-          onChange={(value) => onChange({ hour: periodStartHour + value })}
+          onChange={(value) => changeTime({ hour: periodStartHour + value })}
         />
       }
       minute={
@@ -82,7 +92,7 @@ export function TimeWheels({
           value={minute}
           options={createRange(60)}
           formatOption={padTwoDigits}
-          onChange={(value) => onChange({ minute: value })}
+          onChange={(value) => changeTime({ minute: value })}
         />
       }
       period={
@@ -91,7 +101,7 @@ export function TimeWheels({
           value={periodStartHour}
           options={[0, 12]}
           formatOption={formatPeriod}
-          onChange={(value) => onChange({ hour: value + hourInPeriod })}
+          onChange={(value) => changeTime({ hour: value + hourInPeriod })}
         />
       }
     />
@@ -105,5 +115,10 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     backgroundColor: 'transparent',
   },
-  item: { ...selectedTimeStyle, height: TIME_WHEEL_HEIGHT },
+  // The negative margin cancels the margin that UIKit adds inside a wheel.
+  item: {
+    ...selectedTimeStyle,
+    height: TIME_WHEEL_HEIGHT,
+    marginHorizontal: -9,
+  },
 });
