@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 
 import {
-  getButton,
   getVisibleText,
   openFirstEditor,
   openTab,
@@ -36,17 +35,17 @@ test('choosing a sound previews it', async ({ page }) => {
   await expect.poll(() => isSoundPlaying(page)).toBe(true);
 });
 
-test('a double tap on the sheet’s button adds one mission and does not reach Save', async ({
-  page,
-}) => {
-  await openFirstEditor(page);
-  await pressButton(page, 'Add mission');
+test('leaving the screen stops the sound preview', async ({ page }) => {
+  await pressButton(page, 'Allow alarms');
+  await openTab(page, 'Settings');
+  await selectOption(page, 'Sound', 'Bells');
+  await page.waitForFunction(
+    () => [...window.audioElements][0]?.currentTime > 0,
+  );
 
-  await getButton(page, 'Add mission').dblclick();
+  await openTab(page, 'Alarms');
 
-  await expect(
-    page.getByRole('button', { name: 'Mid · 3 problems' }),
-  ).toHaveCount(1);
+  expect(await isSoundPlaying(page)).toBe(false);
 });
 
 test('sample history fills the stats', async ({ page }) => {

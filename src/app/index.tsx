@@ -53,9 +53,7 @@ function RootNavigator(): ReactNode {
       return <Stack.Screen name="FirstLaunch" component={FirstLaunchPage} />;
     return (
       <>
-        <Stack.Group
-          screenOptions={{ animation: 'none', gestureEnabled: false }}
-        >
+        <Stack.Group screenOptions={{ animation: 'none' }}>
           <Stack.Screen name="Home" component={HomePage} />
           <Stack.Screen name="Alarms" component={AlarmListPage} />
           <Stack.Screen name="Stats" component={StatsPage} />
@@ -69,8 +67,16 @@ function RootNavigator(): ReactNode {
     );
   }
 
+  // The iOS back swipe is off, because react-native-screens can freeze if the
+  // editor opens its discard dialog while that swipe is being cancelled.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: 'fade',
+        gestureEnabled: false,
+      }}
+    >
       {renderScreens()}
     </Stack.Navigator>
   );

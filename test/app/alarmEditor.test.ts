@@ -62,6 +62,15 @@ describe('saving', () => {
     expect(getButton('Saving…')).toBeDisabled();
   });
 
+  it('ignores an edit while scheduling is pending', async () => {
+    await renderNewAlarmEditor({ schedulerMode: 'slow' });
+    await pressButton('Save');
+
+    await pressButton('Sunday', 'checkbox');
+
+    expect(getButton('Sunday', 'checkbox')).not.toBeChecked();
+  });
+
   it.each([
     [
       'a refusal',
@@ -174,7 +183,7 @@ describe('deleting', () => {
 
   it('is a screen reader action in the alarm list', async () => {
     await renderApp({ alarms: [buildAlarm()] });
-    await pressButton('Alarms', 'tab');
+    await pressButton('Alarms');
 
     fireEvent(getButton(/07:00/), 'accessibilityAction');
 

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import { screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
@@ -117,6 +118,19 @@ describe('math fallback', () => {
       expectFallback(reason);
     },
   );
+
+  it('is explained to a screen reader', async () => {
+    await renderPushups('denied');
+
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenCalledWith(
+      expect.stringContaining(
+        'Camera access is off. Solve 5 hard problems instead.',
+      ),
+      { queue: true },
+    );
+  });
 
   it('is not offered before 30 s without a repetition', async () => {
     await renderPushups('motionless');

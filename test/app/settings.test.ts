@@ -11,12 +11,12 @@ import { renderApp } from './support/renderApp';
 
 async function renderSettings() {
   const app = await renderApp({ alarms: [buildAlarm()] });
-  await pressButton('Settings', 'tab');
+  await pressButton('Settings');
   return app;
 }
 
 async function openNewAlarmEditor() {
-  await pressButton('Alarms', 'tab');
+  await pressButton('Alarms');
   await pressButton('Add alarm');
 }
 
@@ -58,11 +58,11 @@ describe('settings', () => {
     'answers the delete history dialog with "%s" and shows %s',
     async (answer, expectedStreak) => {
       await completeMorning(await renderApp({ alarms: [buildAlarm()] }), 60);
-      await pressButton('Settings', 'tab');
+      await pressButton('Settings');
 
       await pressButton('Delete all history');
       await pressButton(answer);
-      await pressButton('Home', 'tab');
+      await pressButton('Home');
 
       expect(screen.getByText(expectedStreak)).toBeOnTheScreen();
     },

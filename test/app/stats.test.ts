@@ -8,7 +8,7 @@ describe('stats without a morning', () => {
   it('shows the empty state', async () => {
     await renderApp();
 
-    await pressButton('Stats', 'tab');
+    await pressButton('Stats');
 
     expect(
       screen.getByText('Your first morning will show up here.'),
@@ -23,7 +23,7 @@ describe('stats after mornings of 90 s and 60 s', () => {
     });
     await completeMorning(app, 90);
     await completeMorning(app, 60);
-    await pressButton('Stats', 'tab');
+    await pressButton('Stats');
   });
 
   it.each([

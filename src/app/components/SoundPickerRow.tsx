@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useAudioPlayer } from 'expo-audio';
 
 import { SOUNDS } from '../../config/sounds';
@@ -12,6 +13,11 @@ type Props = { value: SoundId; onChange: (soundId: SoundId) => void };
 /** Selects an alarm sound, and plays the selection once. */
 export function SoundPickerRow({ value, onChange }: Props): ReactNode {
   const player = useAudioPlayer();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused && player.playing) player.pause();
+  }, [isFocused, player]);
 
   async function previewSound(soundId: SoundId): Promise<void> {
     await configureAudioMode();

@@ -78,7 +78,7 @@ export async function renderApp({ alarms = [], ...deviceState } = {}) {
 
 export async function renderNewAlarmEditor(options = {}) {
   const app = await renderApp(options);
-  await pressButton('Alarms', 'tab');
+  await pressButton('Alarms');
   await pressButton('Add alarm');
   return app;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { LIMITED_FONT_SCALE } from '../../../config/theme';
 import type { MissionProgress } from '../../../domain/session/missionProgress';
@@ -9,7 +10,8 @@ import { Screen } from '../Screen';
 /** The sun is fully up only on the completion screen. */
 const MAX_SUN_ELEVATION = 0.8;
 
-/** Above this, the feedback does not fit between the problem and the keys of a short screen. */
+/** In a lower window, fully scaled feedback does not fit between the problem and the keys. */
+const MIN_SCALED_QUIZ_HEIGHT = 660;
 const SHORT_QUIZ_FONT_SCALE = 1.1;
 
 type Props = {
@@ -25,6 +27,7 @@ export function MissionScreen({
   completedRatio,
   children,
 }: Props): ReactNode {
+  const { height } = useWindowDimensions();
   const isShortScreen = useIsShortScreen();
   // A quiz has its keys at the bottom, so the sun rises above them.
   const hasKeys = kind === 'quiz' && completedRatio < 1;
@@ -37,7 +40,9 @@ export function MissionScreen({
     >
       <MaxFontScaleContext
         value={
-          hasKeys && isShortScreen ? SHORT_QUIZ_FONT_SCALE : LIMITED_FONT_SCALE
+          hasKeys && height < MIN_SCALED_QUIZ_HEIGHT
+            ? SHORT_QUIZ_FONT_SCALE
+            : LIMITED_FONT_SCALE
         }
       >
         {children}

@@ -12,6 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, radii, spacing } from '../../../config/theme';
 import { AppText } from '../../components/AppText';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 
 const DISMISS_DISTANCE = 80;
 const TRANSITION_MS = 300;
@@ -27,8 +28,7 @@ type Props = {
 
 /**
  * A sheet over the current screen. It is not a `Modal`, because a modal would
- * cover a screen that is pushed from inside it. It blocks touches until it has
- * closed, so that a double tap cannot reach the screen below.
+ * cover a screen that is pushed from inside it.
  */
 export function BottomSheet({
   title,
@@ -47,6 +47,7 @@ export function BottomSheet({
       { translateY: dragOffset.get() + (1 - openRatio.get()) * height },
     ],
   }));
+  const scrimPressHandlers = useDoubleTapGuard(onRequestClose);
   useAndroidBackButton(onRequestClose);
 
   useEffect(() => {
@@ -68,11 +69,6 @@ export function BottomSheet({
       else dragOffset.set(withTiming(0));
     });
 
-  function handleScrimPress(): void {
-    // The second tap of a double tap must not close the sheet that the first opened.
-    if (openRatio.get() === 1) onRequestClose();
-  }
-
   return (
     <View
       style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
@@ -82,7 +78,7 @@ export function BottomSheet({
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={handleScrimPress}
+          {...scrimPressHandlers}
           style={styles.scrim}
         />
       </Animated.View>

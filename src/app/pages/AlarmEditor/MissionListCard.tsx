@@ -40,8 +40,9 @@ export function MissionListCard({
     const name = MISSION_NAMES[mission.type];
     const direction = index === 0 ? 'down' : 'up';
     const targetIndex = index === 0 ? 1 : index - 1;
+    // A removal changes every key, so the double-tap guard sees new controls.
     return (
-      <View key={index} style={styles.row}>
+      <View key={`${missions.length}/${index}`} style={styles.row}>
         <Touchable
           accessibilityHint="Edits this mission"
           onPress={() => onEdit(index)}

@@ -53,6 +53,12 @@ export function useAlarmEditor(alarmId: string | undefined): AlarmEditor {
     if (status === 'closing') navigation.goBack();
   }, [status, navigation]);
 
+  function updateDraft(changes: Partial<AlarmDraft>): void {
+    // A change made while saving would appear on screen but not be saved.
+    if (status === 'editing')
+      setDraft((current) => ({ ...current, ...changes }));
+  }
+
   async function saveDraft(): Promise<void> {
     setStatus('saving');
     const isSaved = await alarmStore.getState().saveAlarm(draft);
@@ -70,8 +76,7 @@ export function useAlarmEditor(alarmId: string | undefined): AlarmEditor {
     draft,
     isSaving: status === 'saving',
     isConfirmingDiscard: status === 'confirmingDiscard',
-    updateDraft: (changes) =>
-      setDraft((current) => ({ ...current, ...changes })),
+    updateDraft,
     saveDraft,
     resumeEditing: () => setStatus('editing'),
     closeEditor: () => setStatus('closing'),

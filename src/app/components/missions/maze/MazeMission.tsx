@@ -7,6 +7,7 @@ import { generateMaze } from '../../../../domain/maze/generateMaze';
 import { getCellCenter } from '../../../../domain/maze/maze';
 import type { MazeProgress } from '../../../../domain/session/missionProgress';
 import type { MissionActions } from '../../../../state/sessionStore';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { AppText } from '../../AppText';
 import { TextButton } from '../../TextButton';
@@ -25,6 +26,8 @@ export function MazeMission({
   const [boardSize, setBoardSize] = useState(0);
   const [areControlsVisible, setAreControlsVisible] = useState(false);
   const isShortScreen = useIsShortScreen();
+
+  useAnnouncement('Maze. Choose "Use arrow buttons" to find the way out.');
 
   const saveCell = useCallback(
     (nextCell: number) =>

@@ -14,11 +14,14 @@ import {
 } from '../../../../state/pushupStore';
 import type { MissionActions } from '../../../../state/sessionStore';
 import { useRuntime, useRuntimeStore } from '../../../context/RuntimeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { AppText } from '../../AppText';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { CameraCard } from './CameraCard';
+
+const FALLBACK_LABEL = `Do ${FALLBACK_MISSION.count} hard math problems instead`;
 
 type Props = { progress: PushupProgress; actions: MissionActions };
 
@@ -54,6 +57,9 @@ export function PushupMission({ progress, actions }: Props): ReactNode {
     () => (isForeground ? store.getState().start() : undefined),
     [store, isForeground],
   );
+  useAnnouncement(
+    isFallbackOffered ? `New button: ${FALLBACK_LABEL}` : undefined,
+  );
   useEffect(() => store.subscribe(announceProgress), [store]);
 
   return (
@@ -75,7 +81,7 @@ export function PushupMission({ progress, actions }: Props): ReactNode {
         {isFallbackOffered && (
           <Button
             variant="secondary"
-            label={`Do ${FALLBACK_MISSION.count} hard math problems instead`}
+            label={FALLBACK_LABEL}
             onPress={() => store.getState().startFallback('userRequest')}
           />
         )}

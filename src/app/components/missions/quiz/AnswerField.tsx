@@ -20,7 +20,6 @@ export function AnswerField({ store }: Props): ReactNode {
       style={[styles.field, { height }]}
     >
       <AppText
-        testID="answer-input"
         variant="display"
         color="accent"
         style={{ fontSize: height * 0.6 }}

@@ -4,16 +4,13 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { spacing, type ColorName } from '../../../../config/theme';
-import {
-  FALLBACK_MISSION,
-  type FallbackReason,
-} from '../../../../domain/session/missionProgress';
+import type { FallbackReason } from '../../../../domain/session/missionProgress';
 import type { GradedAnswer, QuizStore } from '../../../../state/quizStore';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { AppText } from '../../AppText';
 import { Card } from '../../Card';
 import { Icon, type IconName } from '../../Icon';
-import { FALLBACK_TITLES, formatSolution } from './quizText';
+import { FALLBACK_DETAIL, FALLBACK_TITLES, formatSolution } from './quizText';
 
 const ENTRANCE = FadeIn.duration(180);
 
@@ -89,7 +86,7 @@ export function QuizFeedback({ store, fallbackReason }: Props): ReactNode {
         icon="information-circle"
         color="accent"
         title={FALLBACK_TITLES[fallbackReason]}
-        detail={`Solve ${FALLBACK_MISSION.count} hard problems instead.`}
+        detail={FALLBACK_DETAIL}
       />
     )
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, MIN_TOUCH_SIZE, radii } from '../../../../config/theme';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { AppText } from '../../AppText';
 import { Icon, type IconName } from '../../Icon';
@@ -28,11 +29,12 @@ export function QuizKey({
   isDisabled = false,
 }: Props): ReactNode {
   const height = useKeyHeight();
+  const pressHandlers = useDoubleTapGuard(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={onPress}
+      {...pressHandlers}
       disabled={isDisabled}
       style={({ pressed }) => [
         styles.key,

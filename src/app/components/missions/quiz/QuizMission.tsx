@@ -9,11 +9,12 @@ import {
 } from '../../../../state/quizStore';
 import type { MissionActions } from '../../../../state/sessionStore';
 import { useRuntime } from '../../../context/RuntimeContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { ChoiceList } from './ChoiceList';
 import { Keypad } from './Keypad';
 import { ProblemCard } from './ProblemCard';
 import { QuizFeedback } from './QuizFeedback';
-import { formatAnnouncement } from './quizText';
+import { formatAnnouncement, formatIntroduction } from './quizText';
 
 type Props = { progress: QuizProgress; actions: MissionActions };
 
@@ -39,6 +40,9 @@ export function QuizMission({ progress, actions }: Props): ReactNode {
     createQuizStore(services.clock, progress, actions),
   );
 
+  const [introduction] = useState(() => formatIntroduction(progress));
+
+  useAnnouncement(introduction);
   useEffect(() => store.getState().start(), [store]);
   useEffect(() => store.subscribe(announceGradedAnswer), [store]);
 

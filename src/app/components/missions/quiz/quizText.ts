@@ -4,7 +4,11 @@ import {
   type QuizState,
 } from '../../../../domain/quiz/quizState';
 import { getSubmitDelayMs } from '../../../../domain/quiz/submitDelay';
-import type { FallbackReason } from '../../../../domain/session/missionProgress';
+import {
+  FALLBACK_MISSION,
+  type FallbackReason,
+  type QuizProgress,
+} from '../../../../domain/session/missionProgress';
 import type { GradedAnswer } from '../../../../state/quizStore';
 
 export const QUESTION_HEADINGS: Record<Problem['kind'], string | undefined> = {
@@ -22,6 +26,8 @@ export const FALLBACK_TITLES: Record<FallbackReason, string> = {
   userRequest: 'No push-ups this time.',
   missionError: 'That mission stopped working.',
 };
+
+export const FALLBACK_DETAIL = `Solve ${FALLBACK_MISSION.count} hard problems instead.`;
 
 export function formatSolvedCount({ solvedCount, mission }: QuizState): string {
   return `${solvedCount} of ${mission.count} solved`;
@@ -56,6 +62,21 @@ export function spellOperators(text: string): string {
     .replaceAll('=', 'equals');
 }
 
+function formatQuestion({ kind, prompt }: Problem): string {
+  return [QUESTION_HEADINGS[kind], `${prompt}.`].filter(Boolean).join(' ');
+}
+
+/** Returns what a screen reader says when the mission appears. */
+export function formatIntroduction({
+  quiz,
+  fallbackReason,
+}: QuizProgress): string {
+  const question = spellOperators(formatQuestion(quiz.problem));
+  return fallbackReason
+    ? `${FALLBACK_TITLES[fallbackReason]} ${FALLBACK_DETAIL} ${question}`
+    : question;
+}
+
 /** Returns what a screen reader says after `gradedAnswer` has led to `quiz`. */
 export function formatAnnouncement(
   gradedAnswer: GradedAnswer,
@@ -63,16 +84,13 @@ export function formatAnnouncement(
 ): string {
   if (isQuizComplete(quiz)) return 'Correct!';
 
-  const question = [
-    QUESTION_HEADINGS[quiz.problem.kind],
-    `${quiz.problem.prompt}.`,
-  ];
+  const question = formatQuestion(quiz.problem);
   const delaySec = getSubmitDelayMs(quiz.wrongAnswerCount) / 1000;
   const sentences = gradedAnswer.isCorrect
-    ? ['Correct!', `${formatSolvedCount(quiz)}.`, ...question]
+    ? ['Correct!', `${formatSolvedCount(quiz)}.`, question]
     : [
         `Not quite. ${formatSolution(gradedAnswer)}. Here’s a new one.`,
-        ...question,
+        question,
         delaySec > 0 && `You can answer in ${delaySec} seconds.`,
       ];
   return spellOperators(sentences.filter(Boolean).join(' '));
