@@ -92,8 +92,10 @@ it('fires no backup and resumes no session after completion', () =>
       if (model.getLiveOccurrences(completions).length === 0) {
         expect(app.deviceState.backupFireAt).toBeUndefined();
       }
+      const session = getVisibleSession(app);
+      if (!session) expect(app.isPlaying).toBe(false);
       for (const { occurrenceIds } of completions) {
-        expect(occurrenceIds).not.toContain(getVisibleSession(app)?.id);
+        expect(occurrenceIds).not.toContain(session?.id);
       }
     },
   }));

@@ -9,8 +9,10 @@ import {
 /** More steps than any generated session needs. */
 const MAX_STEP_COUNT = 20;
 
+/** Until `isReady`, the splash screen covers a stored session that is not yet reconciled. */
 export function getVisibleSession(app) {
-  return app.appProcess.isAlive ? app.activeSession : undefined;
+  const { isReady } = app.getState('runtimeStore');
+  return app.appProcess.isAlive && isReady ? app.activeSession : undefined;
 }
 
 function isWriteDurable(app) {
