@@ -32,8 +32,8 @@ function createDevPlayer(): LoopPlayer {
     stop: player.stop,
     async play(soundId, volume) {
       if (Platform.OS === 'web' && !navigator.userActivation.hasBeenActive)
-        return;
-      await player.play(soundId, volume);
+        return false;
+      return player.play(soundId, volume);
     },
   };
 }

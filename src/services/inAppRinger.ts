@@ -41,17 +41,17 @@ export function createInAppRinger({
 
   async function updateSoundAndBackup(request: RingRequest): Promise<void> {
     const { sessionId, soundId, volumeRamp, rangAt } = request;
-    await player.play(
-      soundId,
-      volumeRamp ? getRampVolume(clock.getNow() - rangAt) : 1,
-    );
+    const volume = volumeRamp ? getRampVolume(clock.getNow() - rangAt) : 1;
+    // iOS refuses the audio session in the background and during a system alert.
+    const isPlaying = await player.play(soundId, volume).catch(() => false);
     const output = await getAudioOutput();
     if (request !== activeRequest) return;
 
     const isVolumeLow = output.volume < MIN_AUDIBLE_VOLUME;
     lowVolumeListeners.forEach((listener) => listener(isVolumeLow));
 
-    const isAudible = isForeground() && output.isSpeaker && !isVolumeLow;
+    const isAudible =
+      isPlaying && isForeground() && output.isSpeaker && !isVolumeLow;
     if (!isAudible || clock.getUptimeMs() < nextPushUptimeMs) return;
     nextPushUptimeMs = clock.getUptimeMs() + BACKUP_PUSH_INTERVAL_MS;
     try {

@@ -8,8 +8,11 @@ import { SOUNDS } from '../config/sounds';
 import type { SoundId } from '../domain/alarm/alarm';
 
 export type LoopPlayer = {
-  /** Starts the loop or resumes it after an interruption. Call `stop` before changing `soundId`. */
-  play(soundId: SoundId, volume: number): Promise<void>;
+  /**
+   * Starts the loop or resumes it after an interruption, and returns whether
+   * playback is confirmed. Call `stop` before changing `soundId`.
+   */
+  play(soundId: SoundId, volume: number): Promise<boolean>;
   stop(): void;
 };
 
@@ -32,10 +35,11 @@ export function createLoopPlayer(): LoopPlayer {
         player.loop = true;
       }
       player.volume = volume;
-      if (player.playing) return;
+      if (player.playing) return true;
       await configureAudioMode();
       // `stop` may have been called during the await.
       player?.play();
+      return false;
     },
 
     stop() {

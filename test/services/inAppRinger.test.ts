@@ -155,6 +155,15 @@ describe('the backup alarm', () => {
     expect(pushBackup).not.toHaveBeenCalled();
   });
 
+  it('is not pushed while playback is stalled', async () => {
+    const { pushBackup, player } = await startRinger();
+    jest.spyOn(player, 'play').mockResolvedValue(false);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(pushBackup).not.toHaveBeenCalled();
+  });
+
   it('is not pushed while playback fails', async () => {
     const { pushBackup, player } = await startRinger();
     jest.spyOn(player, 'play').mockRejectedValue(new Error('No audio session'));

@@ -6,6 +6,7 @@ export function createFakeLoopPlayer() {
     volume: undefined,
     async play(soundId, volume) {
       Object.assign(this, { isPlaying: true, soundId, volume });
+      return true;
     },
     stop() {
       this.isPlaying = false;
