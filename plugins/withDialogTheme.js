@@ -2,6 +2,7 @@ const { AndroidConfig, withAndroidStyles } = require('expo/config-plugins');
 
 const withAndroidSourceFile = require('./withAndroidSourceFile');
 
+// These values must equal `colors.accent` and `colors.surface` in src/config/theme.ts.
 const ACCENT_COLOR = '#FFD700';
 const SURFACE_COLOR = '#241F52';
 
