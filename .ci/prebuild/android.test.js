@@ -15,7 +15,7 @@ describe('Android build', () => {
   });
 
   it('loads native libraries without storage that is locked after a reboot', () => {
-    assert.match(gradleProperties, /^expo.useLegacyPackaging=false$/m);
+    assert.match(gradleProperties, /^expo\.useLegacyPackaging=false$/m);
   });
 
   it('raises the AsyncStorage size limit', () => {

@@ -11,9 +11,13 @@ function getLinkedPackage(platform, name) {
   return linkedPackage;
 }
 
+function getGradleProject(packageName) {
+  return getLinkedPackage('android', packageName).projects[0];
+}
+
 describe('alarm-scheduler', () => {
   it('registers its Android module', () => {
-    const [project] = getLinkedPackage('android', 'alarm-scheduler').projects;
+    const project = getGradleProject('alarm-scheduler');
 
     assert.equal(
       project.modules[0].classifier,
@@ -22,7 +26,7 @@ describe('alarm-scheduler', () => {
   });
 
   it('registers its Android lifecycle listeners', () => {
-    const [project] = getLinkedPackage('android', 'alarm-scheduler').projects;
+    const project = getGradleProject('alarm-scheduler');
 
     assert.deepEqual(project.packages, [
       'app.dawnmaze.alarmscheduler.AlarmSchedulerPackage',
@@ -46,7 +50,7 @@ describe('alarm-scheduler', () => {
 
 describe('pixel-reader', () => {
   it('registers its Android module', () => {
-    const [project] = getLinkedPackage('android', 'pixel-reader').projects;
+    const project = getGradleProject('pixel-reader');
 
     assert.equal(
       project.modules[0].classifier,
