@@ -2,7 +2,9 @@ import { LOOP_DURATION_SEC } from './render';
 
 const CENTER_FREQUENCY_HZ = 1_400;
 const FREQUENCY_DEVIATION_HZ = 550;
-const SWEEP_RATE_HZ = 14 / LOOP_DURATION_SEC;
+// An integer, so that the frequency is continuous where the loop restarts.
+const SWEEPS_PER_LOOP = 14;
+const SWEEP_RATE_HZ = SWEEPS_PER_LOOP / LOOP_DURATION_SEC;
 const HARMONIC_AMPLITUDES = [1, 0.1, 0.4, 0.05, 0.2];
 
 /** A near-square wave whose frequency sweeps up and down. */
