@@ -1,36 +1,17 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
-import { getSnoozeRemainingMs } from '../domain/session/mercySnooze';
-import type { ClockReading, OpenSession } from '../domain/session/session';
-import { SESSION_TIMEOUT_MS } from '../domain/session/timing';
-import { readClock } from '../services/clock';
 import { createTaskQueue } from '../utils/taskQueue';
 import { acknowledgeSessions, archiveSessions } from './archiveSessions';
-import { syncRinger } from './ringerSync';
 import {
   selectActiveSession,
   selectFinishedSessions,
   selectVisibleSessionState,
   type SessionState,
 } from './sessionStore';
+import { createSessionSync } from './sessionSync';
 import type { StoreDependencies } from './storeDependencies';
 import { createStores, type Stores } from './stores';
-import { createCountdown, createTimer } from './timers';
-
-/** Sessions are reconciled at least this often, to detect a lost event or a clock change. */
-const POLL_INTERVAL_MS = 30_000;
-
-type RuntimeState = {
-  /** True once it is known whether a session is active. */
-  isReady: boolean;
-  isForeground: boolean;
-  isVolumeLow: boolean;
-  snoozeRemainingSec: number;
-};
 
 /** Connects the stores to each other, to native events and to timers. */
 export type Runtime = Stores & {
-  runtimeStore: StoreApi<RuntimeState>;
   /** Subscribes to events, and returns the function that stops the runtime. */
   start(isForeground: boolean): () => void;
   setForeground(isForeground: boolean): void;
@@ -38,88 +19,28 @@ export type Runtime = Stores & {
   refreshStores(): Promise<void>;
 };
 
-function getPollDelayMs(
-  session: OpenSession | undefined,
-  time: ClockReading,
-): number {
-  if (!session) return POLL_INTERVAL_MS;
-  const nextTransitionMs =
-    session.state === 'snoozed'
-      ? getSnoozeRemainingMs(session, time)
-      : session.rangAt + SESSION_TIMEOUT_MS - time.now;
-  return Math.min(nextTransitionMs, POLL_INTERVAL_MS);
-}
-
 export function createRuntime(dependencies: StoreDependencies): Runtime {
-  const { alarmRinger, alarmScheduler, clock, storage, reportError } =
-    dependencies;
+  const { alarmRinger, alarmScheduler, storage } = dependencies;
   const stores = createStores(dependencies);
   const {
     alarmStore,
     historyStore,
     permissionStore,
+    runtimeStore,
     sessionStore,
     settingsStore,
     streakStore,
     timeStore,
   } = stores;
-  const runtimeStore = createStore<RuntimeState>(() => ({
-    isReady: false,
-    isForeground: false,
-    isVolumeLow: false,
-    snoozeRemainingSec: 0,
-  }));
 
   // Separate queues, so that ringing never waits for the history.
   const enqueueSessionTask = createTaskQueue();
   const enqueueHistoryTask = createTaskQueue();
-  const pollTimer = createTimer(clock);
-  const snoozeCountdown = createCountdown(clock, (snoozeRemainingSec) =>
-    runtimeStore.setState({ snoozeRemainingSec }),
+  const sessionSync = createSessionSync(
+    dependencies,
+    stores,
+    enqueueSessionTask,
   );
-
-  /** Makes the ringer and the timers match the session state. */
-  function applySessionEffects(): void {
-    syncRinger(
-      dependencies,
-      sessionStore.getState(),
-      settingsStore.getState().settings.volumeRamp,
-    );
-
-    const session = selectActiveSession(sessionStore.getState());
-    const time = readClock(clock);
-    snoozeCountdown.start(session ? getSnoozeRemainingMs(session, time) : 0);
-    pollTimer.start(getPollDelayMs(session, time), () =>
-      enqueueSessionTask(refreshSessions),
-    );
-  }
-
-  async function refreshSessions(): Promise<void> {
-    const [areAlarmsLoaded] = await Promise.all(
-      [alarmStore, sessionStore, settingsStore].map((store) =>
-        store.getState().ensureLoaded(),
-      ),
-    );
-    if (!areAlarmsLoaded) {
-      // iOS can launch the app in the background before the first unlock. A
-      // session created then would lack its missions.
-      const { isForeground, isReady } = runtimeStore.getState();
-      if (!isForeground && !isReady) return;
-      await alarmStore.getState().ensureLoaded();
-    }
-
-    const occurrences = await alarmScheduler.getFiredOccurrences().catch(() => {
-      reportError('syncFailed');
-      return [];
-    });
-    const { alarms } = alarmStore.getState();
-    const { defaultSoundId } = settingsStore.getState().settings;
-    sessionStore
-      .getState()
-      .reconcileOccurrences(occurrences, alarms, defaultSoundId);
-    applySessionEffects();
-    runtimeStore.setState({ isReady: true });
-  }
 
   async function refreshHistory(): Promise<void> {
     const archivedSessions = await archiveSessions(dependencies, stores);
@@ -135,7 +56,7 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
 
   async function refreshStores(): Promise<void> {
     timeStore.getState().startUpdates();
-    await enqueueSessionTask(refreshSessions);
+    await sessionSync.refreshSessions();
     await Promise.all([
       alarmStore.getState().syncAlarms(),
       enqueueHistoryTask(refreshHistory),
@@ -153,7 +74,7 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
       selectVisibleSessionState(state) !==
       selectVisibleSessionState(previousState)
     ) {
-      applySessionEffects();
+      sessionSync.applySessionEffects();
     }
     if (
       selectFinishedSessions(state).length >
@@ -189,8 +110,7 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
         if (status !== previous.status) void syncAlarms();
       }),
       timeStore.getState().stopUpdates,
-      pollTimer.cancel,
-      snoozeCountdown.cancel,
+      sessionSync.cancelTimers,
     ];
     runtimeStore.setState({ isForeground });
     void refreshStores();

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { createAlarmStore, type AlarmState } from './alarmStore';
 import { createHistoryStore, type HistoryState } from './historyStore';
 import { createPermissionStore, type PermissionState } from './permissionStore';
+import { createRuntimeStore, type RuntimeState } from './runtimeStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
 import type { StoreDependencies } from './storeDependencies';
@@ -14,6 +15,7 @@ export type Stores = {
   alarmStore: StoreApi<AlarmState>;
   historyStore: StoreApi<HistoryState>;
   permissionStore: StoreApi<PermissionState>;
+  runtimeStore: StoreApi<RuntimeState>;
   sessionStore: StoreApi<SessionState>;
   settingsStore: StoreApi<SettingsState>;
   streakStore: StoreApi<StreakStoreState>;
@@ -28,6 +30,7 @@ export function createStores(dependencies: StoreDependencies): Stores {
     alarmStore: createAlarmStore(dependencies, settingsStore, permissionStore),
     historyStore: createHistoryStore(dependencies, streakStore),
     permissionStore,
+    runtimeStore: createRuntimeStore(),
     sessionStore: createSessionStore(dependencies),
     settingsStore,
     streakStore,

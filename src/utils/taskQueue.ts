@@ -1,4 +1,6 @@
-type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type EnqueueTask = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. */
 export function createTaskQueue(): EnqueueTask {
