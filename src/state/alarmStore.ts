@@ -1,9 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import type { AlarmWithMissions } from '../domain/alarm/alarm';
+import { compareTimes, type AlarmWithMissions } from '../domain/alarm/alarm';
 import {
-  compareTimes,
   convertDraftToAlarm,
   validateAlarmDraft,
   type AlarmDraft,

@@ -2,16 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AlarmWithMissions, SoundId } from '../domain/alarm/alarm';
+import { combineSessions } from '../domain/session/combineSessions';
 import { startSnooze } from '../domain/session/mercySnooze';
 import type {
   FallbackReason,
   MissionProgress,
 } from '../domain/session/missionProgress';
 import type { FiredOccurrence } from '../domain/session/occurrence';
-import {
-  combineSessions,
-  reconcileSessions,
-} from '../domain/session/reconcileSessions';
+import { reconcileSessions } from '../domain/session/reconcileSessions';
 import { isSessionActive, type OpenSession } from '../domain/session/session';
 import {
   restoreSession,

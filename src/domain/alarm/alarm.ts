@@ -24,3 +24,7 @@ export type Alarm = {
 export type AlarmWithMissions = Alarm & { missions: MissionConfig[] };
 
 export type TimeOfDay = Pick<Alarm, 'hour' | 'minute'>;
+
+export function compareTimes(a: TimeOfDay, b: TimeOfDay): number {
+  return a.hour - b.hour || a.minute - b.minute;
+}

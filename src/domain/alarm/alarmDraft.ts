@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Settings } from '../settings';
-import type { Alarm, AlarmWithMissions, TimeOfDay } from './alarm';
+import { compareTimes, type Alarm, type AlarmWithMissions } from './alarm';
 import type { OptionalMission } from './mission';
 
 export const MAX_LABEL_LENGTH = 40;
@@ -65,10 +65,6 @@ export function convertDraftToAlarm(
 /** Counts grapheme clusters, so that a composed emoji is one character. */
 export function isLabelTooLong(label: string): boolean {
   return countGraphemes(label.trim()) > MAX_LABEL_LENGTH;
-}
-
-export function compareTimes(a: TimeOfDay, b: TimeOfDay): number {
-  return a.hour - b.hour || a.minute - b.minute;
 }
 
 export function validateAlarmDraft(
