@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Ellipse, G, Polygon, Polyline } from 'react-native-svg';
 
+import { colors, hillColors } from '../../src/config/theme';
 import {
   getDistance,
   getMidpoint,
@@ -12,11 +13,11 @@ import { SYNTHETIC_PICTURE_SIZE } from './syntheticKeypoints';
 const ARM_SEGMENT_LENGTH = 83;
 
 const figureColors = {
-  mat: '#241F52',
-  legs: '#5B4AA3',
-  torso: '#8A62B8',
-  arms: '#E2DDF5',
-  keypoint: '#FFD700',
+  mat: colors.surface,
+  legs: hillColors.middle,
+  torso: hillColors.back,
+  arms: colors.secondary,
+  keypoint: colors.accent,
 };
 
 type PushupFigureProps = { keypoints: Keypoints };

@@ -5,7 +5,7 @@ import { PermissionBanner } from '../../components/PermissionBanner';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { StreakCard } from '../../components/StreakCard';
 import { TabScreen } from '../../components/TabScreen';
-import { useNow } from '../../context/RuntimeContext';
+import { useHistoryStore, useNow } from '../../context/RuntimeContext';
 import type { PageProps } from '../../routes';
 import { LastMorningCard } from './LastMorningCard';
 import { NextAlarmCard } from './NextAlarmCard';
@@ -13,6 +13,7 @@ import { NextAlarmCard } from './NextAlarmCard';
 /** The next alarm, the streak and the last morning. */
 export function HomePage({ navigation }: PageProps<'Home'>): ReactNode {
   const now = useNow();
+  const lastMorning = useHistoryStore((state) => state.mornings[0]);
   const openStats = (): void => navigation.navigate('Stats');
   return (
     <TabScreen title={formatGreeting(now)} sunElevation={0}>
@@ -20,7 +21,9 @@ export function HomePage({ navigation }: PageProps<'Home'>): ReactNode {
         <PermissionBanner />
         <NextAlarmCard />
         <StreakCard onPress={openStats} />
-        <LastMorningCard onPress={openStats} />
+        {lastMorning && (
+          <LastMorningCard morning={lastMorning} onPress={openStats} />
+        )}
       </ScrollColumn>
     </TabScreen>
   );

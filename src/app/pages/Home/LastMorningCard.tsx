@@ -7,20 +7,14 @@ import {
   type Morning,
 } from '../../../domain/session/session';
 import { formatCount } from '../../../utils/formatCount';
-import {
-  formatDuration,
-  formatRelativeDay,
-  formatTime,
-  getTimeOfDay,
-} from '../../../utils/formatTime';
+import { formatDuration } from '../../../utils/formatTime';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { useHistoryStore, useNow } from '../../context/RuntimeContext';
-import { useDeviceCalendar } from '../../hooks/useDeviceCalendar';
+import { useFormattedTimestamp } from '../../hooks/useFormattedTimestamp';
 
-type Props = { onPress: () => void };
+type Props = { morning: Morning; onPress: () => void };
 
 function formatOutcome({ state, durationSec }: Morning): string {
   if (state !== 'completed') return 'Not finished';
@@ -36,16 +30,10 @@ function formatCompletedMissions(morning: Morning): string {
     : 'Maze only';
 }
 
-/** The result of the most recent morning, if there is one. */
-export function LastMorningCard({ onPress }: Props): ReactNode {
-  const morning = useHistoryStore((state) => state.mornings[0]);
-  const now = useNow();
-  const { uses24HourClock } = useDeviceCalendar();
-  if (!morning) return null;
-
+/** The result of the most recent morning. */
+export function LastMorningCard({ morning, onPress }: Props): ReactNode {
   const isCompleted = morning.state === 'completed';
-  const day = formatRelativeDay(morning.scheduledAt, now);
-  const time = formatTime(getTimeOfDay(morning.scheduledAt), uses24HourClock);
+  const { day, time } = useFormattedTimestamp(morning.scheduledAt);
   return (
     <Touchable onPress={onPress}>
       <Card style={styles.card}>

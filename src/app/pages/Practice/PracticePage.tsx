@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useKeepAwake } from 'expo-keep-awake';
 import { useStore } from 'zustand';
 
 import { isMissionComplete } from '../../../domain/session/missionProgress';
@@ -11,6 +10,7 @@ import { MissionHeader } from '../../components/missions/MissionHeader';
 import { MissionScreen } from '../../components/missions/MissionScreen';
 import { MissionView } from '../../components/missions/MissionView';
 import { useRuntime } from '../../context/RuntimeContext';
+import { useKeepScreenOn } from '../../hooks/useKeepScreenOn';
 import type { PageProps } from '../../routes';
 
 /** Runs one mission without sound, and records nothing. */
@@ -24,7 +24,7 @@ export function PracticePage({
   );
   const { progress, ...actions } = useStore(store);
   const isComplete = isMissionComplete(progress);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeepScreenOn();
 
   return (
     <MissionScreen kind={progress.kind} completedRatio={isComplete ? 1 : 0}>

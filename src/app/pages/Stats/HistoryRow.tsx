@@ -7,17 +7,11 @@ import {
   getCompletedResults,
   type Morning,
 } from '../../../domain/session/session';
-import {
-  formatDuration,
-  formatRelativeDay,
-  formatTime,
-  getTimeOfDay,
-} from '../../../utils/formatTime';
+import { formatDuration } from '../../../utils/formatTime';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { useNow } from '../../context/RuntimeContext';
-import { useDeviceCalendar } from '../../hooks/useDeviceCalendar';
+import { useFormattedTimestamp } from '../../hooks/useFormattedTimestamp';
 
 type Props = { morning: Morning; isFirst: boolean; isLast: boolean };
 
@@ -32,10 +26,8 @@ function formatDetail(morning: Morning): string {
 
 /** One morning. The list recycles rows, so each draws its own slice of the history card. */
 export function HistoryRow({ morning, isFirst, isLast }: Props): ReactNode {
-  const now = useNow();
-  const { uses24HourClock } = useDeviceCalendar();
   const { scheduledAt, state, durationSec } = morning;
-  const title = `${formatRelativeDay(scheduledAt, now)}, ${formatTime(getTimeOfDay(scheduledAt), uses24HourClock)}`;
+  const { day, time } = useFormattedTimestamp(scheduledAt);
 
   return (
     <Card
@@ -55,7 +47,7 @@ export function HistoryRow({ morning, isFirst, isLast }: Props): ReactNode {
         <Divider />
       )}
       <View accessible>
-        <ListRow title={title} detail={formatDetail(morning)}>
+        <ListRow title={`${day}, ${time}`} detail={formatDetail(morning)}>
           {state === 'completed' ? (
             <AppText variant="bodyStrong">
               {durationSec ? formatDuration(durationSec) : 'Finished'}

@@ -5,12 +5,13 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { colors, radii } from '../../../../config/theme';
 import { getTrailPoints } from '../../../../domain/maze/markerDrag';
 import type { Maze, Point } from '../../../../domain/maze/maze';
 import { BOARD_PADDING, type BoardGeometry } from './boardGeometry';
+import { BoardLayer } from './BoardLayer';
 
 const TRAIL_WIDTH_CELLS = 0.28;
 
@@ -23,11 +24,8 @@ type Props = {
 };
 
 /** The marker and its trail from the start. Both follow `position` on the UI thread. */
-export function MazeMarker({
-  maze,
-  geometry: { boardSize, cellSize, viewBox },
-  position,
-}: Props): ReactNode {
+export function MazeMarker({ maze, geometry, position }: Props): ReactNode {
+  const { cellSize } = geometry;
   const trailProps = useAnimatedProps(() => {
     const points = getTrailPoints(maze, position.get());
     return {
@@ -44,12 +42,7 @@ export function MazeMarker({
 
   return (
     <>
-      <Svg
-        width={boardSize}
-        height={boardSize}
-        viewBox={viewBox}
-        style={StyleSheet.absoluteFill}
-      >
+      <BoardLayer geometry={geometry}>
         <AnimatedPath
           animatedProps={trailProps}
           fill="none"
@@ -59,7 +52,7 @@ export function MazeMarker({
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-      </Svg>
+      </BoardLayer>
       <Animated.View
         testID="maze-marker"
         style={[

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { colors } from '../../../../config/theme';
 import {
@@ -9,6 +8,7 @@ import {
   type Maze,
 } from '../../../../domain/maze/maze';
 import type { BoardGeometry } from './boardGeometry';
+import { BoardLayer } from './BoardLayer';
 
 const WALL_WIDTH_CELLS = 0.08;
 
@@ -27,17 +27,9 @@ function createWallPath(maze: Maze): string {
 }
 
 /** Every wall of the maze, as one SVG path. */
-export function MazeWalls({
-  maze,
-  geometry: { boardSize, viewBox },
-}: Props): ReactNode {
+export function MazeWalls({ maze, geometry }: Props): ReactNode {
   return (
-    <Svg
-      width={boardSize}
-      height={boardSize}
-      viewBox={viewBox}
-      style={StyleSheet.absoluteFill}
-    >
+    <BoardLayer geometry={geometry}>
       <Path
         testID="maze-walls"
         d={createWallPath(maze)}
@@ -47,6 +39,6 @@ export function MazeWalls({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-    </Svg>
+    </BoardLayer>
   );
 }
