@@ -1,5 +1,5 @@
 import { Suspense, use, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { registerRootComponent } from 'expo';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,6 +9,10 @@ import { MessageCard } from '../src/app/components/MessageCard';
 import { colors, spacing } from '../src/config/theme';
 import { loadDevEnvironment } from './devEnvironment';
 import { DevPanel } from './DevPanel';
+
+// react-native-web does not implement this function.
+AccessibilityInfo.announceForAccessibilityWithOptions ??=
+  AccessibilityInfo.announceForAccessibility;
 
 const environmentPromise = loadDevEnvironment();
 

@@ -1,17 +1,15 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader say `message` whenever it changes, after what it is already saying. */
+/**
+ * Announces `message` whenever it changes. On iOS it is queued after the current
+ * speech. Feedback on user input calls `announceForAccessibility`, which interrupts.
+ */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (!message) return;
-    // Only iOS has the `queue` option.
-    if (Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, {
-        queue: true,
-      });
-    } else {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, {
+      queue: true,
+    });
   }, [message]);
 }
