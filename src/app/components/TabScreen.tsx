@@ -8,7 +8,7 @@ import { BottomBar } from './BottomBar';
 import { SkyBackground, type SkyProps } from './SkyBackground';
 import { TitleUnderline } from './TitleUnderline';
 
-type Props = SkyProps & {
+type Props = Pick<SkyProps, 'sunElevation'> & {
   title: string;
   headerAction?: ReactNode;
   children: ReactNode;
@@ -18,13 +18,13 @@ type Props = SkyProps & {
 export function TabScreen({
   title,
   headerAction,
+  sunElevation,
   children,
-  ...skyProps
 }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.screen}>
-      <SkyBackground {...skyProps} />
+      <SkyBackground sunElevation={sunElevation} />
       <View style={[styles.header, { marginTop: insets.top }]}>
         <View style={styles.title}>
           <AppText variant="title" role="heading">

@@ -54,7 +54,6 @@ export function MazeMarker({ maze, geometry, position }: Props): ReactNode {
         />
       </BoardLayer>
       <Animated.View
-        testID="maze-marker"
         style={[
           styles.glow,
           { width: cellSize, height: cellSize },
