@@ -50,7 +50,7 @@ type GroupProps<Value> = {
 
 type Props = { environment: DevEnvironment; onAction: () => void };
 
-/** The controls of the fake phone. */
+/** The controls of the fake device. */
 export function DevControls({ environment, onAction }: Props): ReactNode {
   const { device, forceQuitApp, loadSampleHistory } = environment;
   const state = useStore(device.store);

@@ -38,7 +38,7 @@ function createDevPlayer(): LoopPlayer {
   };
 }
 
-/** Restores the fake phone, so that its alarms survive a reload, and launches the app on it. */
+/** Restores the fake device, so that its alarms survive a reload, and launches the app on it. */
 export async function loadDevEnvironment(): Promise<StoreApi<DevEnvironment>> {
   const storedState = (await AsyncStorage.getItem(DEVICE_STATE_KEY)) ?? '{}';
   const device = createFakeDevice(

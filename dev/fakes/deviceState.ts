@@ -9,7 +9,7 @@ import type { FakeCameraMode } from './fakePoseCamera';
 
 export type PrimaryAlarm = SystemAlarm & { fireAt: number };
 
-/** The state of the fake phone. It outlives the app's process. */
+/** The state of the fake device. It outlives the app's process. */
 export type DeviceState = {
   /** Time that has passed on both clocks in addition to real time. */
   skippedMs: number;

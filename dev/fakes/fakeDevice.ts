@@ -17,7 +17,7 @@ import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakePoseCamera } from './fakePoseCamera';
 import { findNextPrimaryAlarm } from './fireDueAlarms';
 
-/** One run of the app on the fake phone. */
+/** One run of the app on the fake device. */
 export type FakeProcess = {
   services: Services;
   /** Stops the sound and the timers, without telling the scheduler. */

@@ -35,9 +35,9 @@ export type SystemAlarm = Omit<AlarmDefinition, 'label'> & {
  *
  * When a primary alarm fires, the native side records an occurrence, then
  * removes a one-time alarm or schedules the next occurrence of a repeating one.
- * An occurrence is live until it is stopped, acknowledged or
- * `SESSION_TIMEOUT_MS` older than its `rangAt`. One backup alarm exists while
- * any occurrence is live, and none otherwise.
+ * An occurrence is live until it is stopped or acknowledged, or until
+ * `SESSION_TIMEOUT_MS` after its `rangAt`. One backup alarm exists while any
+ * occurrence is live, and none otherwise.
  */
 export type AlarmScheduler = {
   /**

@@ -43,7 +43,7 @@ export function createPushupStore(
   let hasReceivedFrame = false;
 
   return createStore((set, get) => {
-    function stop(): void {
+    function stopMission(): void {
       isRunning = false;
       noBodyTimer.cancel();
       noRepTimer.cancel();
@@ -52,7 +52,7 @@ export function createPushupStore(
 
     function startFallback(reason: FallbackReason): void {
       if (!isRunning) return;
-      stop();
+      stopMission();
       actions.startFallback(reason);
     }
 
@@ -79,7 +79,7 @@ export function createPushupStore(
       const repCount = get().repCount + 1;
       set({ repCount });
       if (repCount < progress.targetCount) restartNoRepTimer();
-      else stop();
+      else stopMission();
       actions.updateProgress({ ...progress, repCount });
     }
 
@@ -97,7 +97,7 @@ export function createPushupStore(
         restartNoBodyTimer();
         restartNoRepTimer();
         startCamera().catch(() => startFallback('cameraError'));
-        return stop;
+        return stopMission;
       },
 
       handleFrame(frame) {

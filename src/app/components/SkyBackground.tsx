@@ -39,7 +39,7 @@ const HILL_DEPTH = 600;
 
 const STAR_COUNTS = { night: 44, dawn: 16, day: 0 };
 const random = createRandom(7);
-/** Sorted from the top down, so that the lowest stars fade first as the sky brightens. */
+/** Sorted from the top down, so that a brighter sky omits the lowest stars. */
 const STARS = createRange(STAR_COUNTS.night)
   .map(() => ({
     xRatio: random.drawInteger(1, 999) / 1000,

@@ -32,7 +32,7 @@ function ToggleIndicator({ isOn }: Pick<Props, 'isOn'>): ReactNode {
   );
 }
 
-/** A switch whose label only screen readers get. */
+/** A switch without visible text. `label` is its accessibility label. */
 export function Toggle({
   label,
   isOn,

@@ -10,7 +10,6 @@ export function useDeviceCalendar(): DeviceCalendar {
   const [{ uses24hourClock, firstWeekday }] = useCalendars();
   return {
     uses24HourClock: uses24hourClock ?? true,
-
     firstWeekday: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
   };
 }

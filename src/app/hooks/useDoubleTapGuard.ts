@@ -17,6 +17,7 @@ let previousTap: Tap | undefined;
 /** Records `tap`, and returns whether it repeats a tap on another control. */
 function detectRepeatedTap(tap: Tap): boolean {
   const previous = previousTap;
+  // The timeout runs from this tap's release to the next tap's press.
   previousTap = { ...tap, timeMs: performance.now() };
   return (
     previous !== undefined &&

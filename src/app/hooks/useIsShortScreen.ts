@@ -6,7 +6,7 @@ import { LIMITED_FONT_SCALE } from '../../config/theme';
 /** The height that a quiz needs with full-size keys and unscaled text. */
 const FULL_LAYOUT_HEIGHT = 680;
 
-/** Whether the safe area is too low for the full-size layout at the current text size. */
+/** Whether the safe area is too short for the full-size layout at the current text size. */
 export function useIsShortScreen(): boolean {
   const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();

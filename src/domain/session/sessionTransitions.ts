@@ -1,5 +1,5 @@
-// Each transition returns its `session` argument unchanged if the session's
-// state does not allow it, so a repeated tap or event has no effect.
+// Each transition that user input triggers returns its `session` argument
+// unchanged if the session's state does not allow it, so a repeated tap has no effect.
 
 import type { AlarmWithMissions, SoundId } from '../alarm/alarm';
 import { appendMazeMission } from '../alarm/mission';

@@ -23,7 +23,7 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-/** Renders the app on a fake phone with nothing stored. */
+/** Renders the app on a fake device with nothing stored. */
 export async function renderFreshApp(deviceState = {}) {
   const device = createFakeDevice(deviceState);
   const player = createFakeLoopPlayer();

@@ -10,7 +10,7 @@ import { Screen } from '../Screen';
 /** The sun is fully up only on the completion screen. */
 const MAX_SUN_ELEVATION = 0.8;
 
-/** In a lower window, fully scaled feedback does not fit between the problem and the keys. */
+/** In a shorter window, fully scaled feedback does not fit between the problem and the keys. */
 const MIN_SCALED_QUIZ_HEIGHT = 660;
 const SHORT_QUIZ_FONT_SCALE = 1.1;
 

@@ -29,7 +29,7 @@ export function AlarmEditorPage({
   const editor = useAlarmEditor(route.params?.alarmId);
   const { savedAlarm, draft, updateDraft } = editor;
   const { scrollViewRef, measureTarget, revealTarget } = useKeyboardScroll();
-  /** The index of the mission that the sheet edits. The list's length adds one. */
+  /** The index of the mission that the sheet edits, or `missions.length` for a new one. */
   const [sheetIndex, setSheetIndex] = useState<number>();
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
 

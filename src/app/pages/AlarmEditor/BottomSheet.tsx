@@ -112,7 +112,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   scrim: { flex: 1, backgroundColor: colors.scrim },
-
   sheet: {
     flexShrink: 1,
     paddingHorizontal: spacing.lg,

@@ -9,11 +9,13 @@ import { TimeColumns, type TimeInputProps } from './TimeColumns';
 import { TimeDialogButton } from './TimeDialogButton';
 import { TIME_WHEEL_HEIGHT, TimeWheels } from './TimeWheels';
 
-/** Edits the time: with wheels, except on Android, whose picker is a dropdown. */
+/**
+ * Edits the time. `Picker` is a wheel only on iOS, so elsewhere the field draws
+ * the selection band and the adjacent values itself.
+ */
 export function TimeField(props: TimeInputProps): ReactNode {
   const { uses24HourClock } = useDeviceCalendar();
 
-  // The iOS wheel draws its own selection band and adjacent rows.
   if (Platform.OS === 'ios') return <TimeWheels {...props} />;
 
   function renderAdjacentValues(offset: number): ReactNode {

@@ -40,7 +40,6 @@ function Wheel({
       accessibilityLabel={label}
       selectedValue={String(value)}
       onValueChange={(option) => onChange(Number(option))}
-
       style={styles.wheel}
       itemStyle={styles.item}
     >

@@ -21,7 +21,7 @@ import { SnoozeButton } from './SnoozeButton';
 
 const CLEARED_TOAST_MS = 1200;
 
-function confirmClearedMission(
+function showMissionClearedToast(
   state: SessionState,
   previousState: SessionState,
 ): void {
@@ -42,14 +42,14 @@ export function MissionRunnerPage(): ReactNode {
   const { sessionStore } = useRuntime();
   const session = useSessionScreen();
   useEffect(
-    () => sessionStore.subscribe(confirmClearedMission),
+    () => sessionStore.subscribe(showMissionClearedToast),
     [sessionStore],
   );
   if (!session) return null;
 
   const { id, missions, currentMissionIndex, progress } = session;
   const actions = sessionStore.getState();
-  const position = `${currentMissionIndex + 1} of ${missions.length}`;
+  const positionText = `${currentMissionIndex + 1} of ${missions.length}`;
   return (
     <MissionScreen
       kind={progress.kind}
@@ -58,8 +58,8 @@ export function MissionRunnerPage(): ReactNode {
       <View>
         <MissionHeader progress={progress}>
           {canSnooze(session) && <SnoozeButton onPress={actions.startSnooze} />}
-          <AppText color="secondary" aria-label={`Mission ${position}`}>
-            {position}
+          <AppText color="secondary" aria-label={`Mission ${positionText}`}>
+            {positionText}
           </AppText>
         </MissionHeader>
         <MissionProgressBar

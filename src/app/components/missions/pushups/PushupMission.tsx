@@ -30,7 +30,7 @@ function selectCue({ isBodyVisible, phase }: PushupStoreState): string {
   return phase === 'down' ? 'Now push up' : 'Go down';
 }
 
-function announceProgress(
+function emitPushupFeedback(
   state: PushupStoreState,
   previous: PushupStoreState,
 ): void {
@@ -60,7 +60,7 @@ export function PushupMission({ progress, actions }: Props): ReactNode {
   useAnnouncement(
     isFallbackOffered ? `New button: ${FALLBACK_LABEL}` : undefined,
   );
-  useEffect(() => store.subscribe(announceProgress), [store]);
+  useEffect(() => store.subscribe(emitPushupFeedback), [store]);
 
   return (
     <>

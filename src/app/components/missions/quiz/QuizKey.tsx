@@ -11,7 +11,7 @@ const KEY_HEIGHT = 64;
 
 type Props = {
   label: string;
-  /** Shown instead of `label`, which screen readers still get. */
+  /** Shown instead of `label`, which remains the accessibility label. */
   icon?: IconName;
   onPress: () => void;
   isDisabled?: boolean;

@@ -18,7 +18,7 @@ import { formatAnnouncement, formatIntroduction } from './quizText';
 
 type Props = { progress: QuizProgress; actions: MissionActions };
 
-function announceGradedAnswer(
+function emitAnswerFeedback(
   { gradedAnswer, quiz }: QuizStoreState,
   previous: QuizStoreState,
 ): void {
@@ -39,12 +39,12 @@ export function QuizMission({ progress, actions }: Props): ReactNode {
   const [store] = useState(() =>
     createQuizStore(services.clock, progress, actions),
   );
-
+  // Computed once, because emitAnswerFeedback announces the later problems.
   const [introduction] = useState(() => formatIntroduction(progress));
 
   useAnnouncement(introduction);
   useEffect(() => store.getState().start(), [store]);
-  useEffect(() => store.subscribe(announceGradedAnswer), [store]);
+  useEffect(() => store.subscribe(emitAnswerFeedback), [store]);
 
   return (
     <>
