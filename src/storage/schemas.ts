@@ -17,6 +17,9 @@ import {
 import { isSessionActive, SESSION_STATES } from '../domain/session/session';
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
+const MAX_MISSION_COUNT = Math.max(
+  ...Object.values(COUNT_RANGES).map(({ max }) => max),
+);
 
 function createIntegerSchema(
   min: number,
@@ -49,7 +52,7 @@ export const alarmSchema = v.object({
 const missionSchema = v.object({
   type: v.picklist(MISSION_TYPES),
   difficulty: v.optional(difficulty),
-  count: createIntegerSchema(1, COUNT_RANGES.pushups.max),
+  count: createIntegerSchema(1, MAX_MISSION_COUNT),
 });
 
 export const missionConfigSchema = v.object({

@@ -31,8 +31,7 @@ export function formatResultDetail(
   { type, attempts, wrongAnswers }: MissionResult,
   mission: Mission,
 ): string {
-  if (type === 'pushups' || type === 'maze')
-    return formatMissionDetail(mission);
+  if (type !== 'math' && type !== 'logic') return formatMissionDetail(mission);
   const solved = `${attempts - wrongAnswers} solved`;
   return wrongAnswers > 0
     ? `${solved} · ${formatCount(wrongAnswers, 'wrong answer')}`
