@@ -14,7 +14,7 @@ const nativeImports = {
 
 const platformImports = {
   regex:
-    '^(react|expo|@expo|@react|zustand)|/(app|providers|services|state|storage)/',
+    '^(react|expo|@expo|@react|zustand)|/(app|config|providers|services|state|storage|utils)/',
   message: 'src/domain/ must not depend on a framework or an outer layer.',
 };
 
@@ -25,6 +25,7 @@ function restrictImports(files, patterns) {
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expoConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

@@ -31,8 +31,9 @@ function createDevPlayer(): LoopPlayer {
   return {
     stop: player.stop,
     async play(soundId, volume) {
-      if (Platform.OS === 'web' && !navigator.userActivation.hasBeenActive)
+      if (Platform.OS === 'web' && !navigator.userActivation.hasBeenActive) {
         return false;
+      }
       return player.play(soundId, volume);
     },
   };
@@ -50,8 +51,9 @@ export async function loadDevEnvironment(): Promise<StoreApi<DevEnvironment>> {
 
   // On a phone, the return from the system settings prompts this refresh.
   device.store.subscribe(({ permissionStatus }, previous) => {
-    if (permissionStatus !== previous.permissionStatus)
+    if (permissionStatus !== previous.permissionStatus) {
       device.scheduler.emitAlarmFiredEvent();
+    }
   });
 
   const store = createStore<DevEnvironment>((set, get) => ({

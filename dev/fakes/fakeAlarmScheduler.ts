@@ -168,8 +168,9 @@ export function createFakeAlarmScheduler(
     getPermissionStatus: async () => store.getState().permissionStatus,
 
     async requestPermission() {
-      if (store.getState().permissionStatus === 'undetermined')
+      if (store.getState().permissionStatus === 'undetermined') {
         setPermissionStatus('granted');
+      }
       return store.getState().permissionStatus;
     },
 

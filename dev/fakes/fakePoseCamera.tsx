@@ -19,8 +19,9 @@ function getKeypoints(
   mode: FakeCameraMode,
   elapsedMs: number,
 ): Keypoints | null {
-  if (mode === 'pushups')
+  if (mode === 'pushups') {
     return createPushupKeypoints(getPushupDepth(elapsedMs));
+  }
   return mode === 'motionless' ? createPushupKeypoints(0) : null;
 }
 

@@ -37,8 +37,9 @@ export async function addMission(
   await pressButton(page, 'Add mission');
   await page.getByRole('radio', { name }).click();
   if (difficulty) await selectOption(page, 'Difficulty', difficulty);
-  for (let index = 0; index < decrementCount; index++)
+  for (let index = 0; index < decrementCount; index++) {
     await pressButton(page, /^Fewer/);
+  }
   await pressButton(page, 'Add mission');
   await expect(page.getByText('Add a mission')).toBeHidden();
 }

@@ -6,12 +6,14 @@ export const test = base.extend({
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type()))
+      if (['error', 'warning'].includes(message.type())) {
         problems.push(message.text());
+      }
     });
     page.on('request', (request) => {
-      if (!request.url().startsWith(baseURL))
+      if (!request.url().startsWith(baseURL)) {
         problems.push(`Request to ${request.url()}`);
+      }
     });
     await page.addInitScript(recordAudioElements);
     await page.goto('/');

@@ -49,8 +49,9 @@ function RootNavigator(): ReactNode {
       case 'completed':
         return <Stack.Screen name="Completion" component={CompletionPage} />;
     }
-    if (isFirstLaunch)
+    if (isFirstLaunch) {
       return <Stack.Screen name="FirstLaunch" component={FirstLaunchPage} />;
+    }
     return (
       <>
         <Stack.Group screenOptions={{ animation: 'none' }}>

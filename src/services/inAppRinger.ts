@@ -91,8 +91,9 @@ export function createInAppRinger({
     },
 
     async stopRinging(occurrenceIds) {
-      if (activeRequest && occurrenceIds.includes(activeRequest.sessionId))
+      if (activeRequest && occurrenceIds.includes(activeRequest.sessionId)) {
         stopSound();
+      }
       await stopOccurrences(occurrenceIds);
     },
 

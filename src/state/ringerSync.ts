@@ -36,8 +36,9 @@ export function syncRinger(
   }
 
   const finishedIds = selectFinishedSessions(state).flatMap(getOccurrenceIds);
-  if (finishedIds.length > 0)
+  if (finishedIds.length > 0) {
     alarmRinger.stopRinging(finishedIds).catch(reportFailure);
+  }
 
   const activeSession = selectActiveSession(state);
   if (activeSession) {

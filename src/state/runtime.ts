@@ -99,12 +99,14 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
       ),
       sessionStore.subscribe(handleSessionChange),
       alarmStore.subscribe(({ loadStatus }, previous) => {
-        if (loadStatus === 'loaded' && previous.loadStatus === 'failed')
+        if (loadStatus === 'loaded' && previous.loadStatus === 'failed') {
           void syncAlarms();
+        }
       }),
       settingsStore.subscribe(({ settings }, previous) => {
-        if (settings.volumeRamp !== previous.settings.volumeRamp)
+        if (settings.volumeRamp !== previous.settings.volumeRamp) {
           void syncAlarms();
+        }
       }),
       permissionStore.subscribe(({ status }, previous) => {
         if (status !== previous.status) void syncAlarms();

@@ -74,8 +74,9 @@ export function createSessionStore({
 
     function commitSessions(sessions: OpenSession[]): void {
       set({ sessions });
-      if (get().loadStatus !== 'loaded' || shallow(sessions, storedSessions))
+      if (get().loadStatus !== 'loaded' || shallow(sessions, storedSessions)) {
         return;
+      }
       storedSessions = sessions;
       storage.writeEntries(serializeEntry(openSessionsEntry, sessions));
     }

@@ -11,8 +11,9 @@ import {
 import { renderMissions } from './support/renderApp';
 
 async function answerThreeQuestions({ isCorrect }) {
-  for (let index = 0; index < 3; index++)
+  for (let index = 0; index < 3; index++) {
     await answerLogicQuestion({ isCorrect });
+  }
 }
 
 beforeEach(() => renderMissions([LOGIC_MISSION]));

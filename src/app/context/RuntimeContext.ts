@@ -16,8 +16,9 @@ export const RuntimeContext = createContext<RuntimeContextValue | undefined>(
 
 export function useRuntime(): RuntimeContextValue {
   const runtime = useContext(RuntimeContext);
-  if (!runtime)
+  if (!runtime) {
     throw new Error('useRuntime must be called inside RuntimeProvider');
+  }
   return runtime;
 }
 

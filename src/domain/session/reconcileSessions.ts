@@ -50,8 +50,9 @@ function updateSessionState(
   if (hasTimedOut(session.rangAt, stoppedAt ?? time.now)) {
     return abandonSession(session);
   }
-  if (stoppedAt !== undefined)
+  if (stoppedAt !== undefined) {
     return recoverCompletedSession(session, stoppedAt);
+  }
   return getSnoozeRemainingMs(session, time) > 0 ? session : endSnooze(session);
 }
 

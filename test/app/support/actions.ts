@@ -54,8 +54,9 @@ export function readPrompt() {
 }
 
 export function typeDigits(digits) {
-  for (const digit of String(digits))
+  for (const digit of String(digits)) {
     fireEvent.press(screen.getByLabelText(digit));
+  }
 }
 
 async function submitAnswer(answer) {
@@ -64,13 +65,15 @@ async function submitAnswer(answer) {
 }
 
 export async function submitWrongAnswers(answerCount) {
-  for (let index = 0; index < answerCount; index++)
+  for (let index = 0; index < answerCount; index++) {
     await submitAnswer(WRONG_ANSWER);
+  }
 }
 
 export async function solveMathProblems(problemCount) {
-  for (let index = 0; index < problemCount; index++)
+  for (let index = 0; index < problemCount; index++) {
     await submitAnswer(evaluateExpression(readPrompt()));
+  }
 }
 
 export function getChoiceButtons() {

@@ -45,8 +45,9 @@ export function MissionView({ progress, actions }: Props): ReactNode {
       key={fallbackReason}
       FallbackComponent={MissionError}
       onError={() => {
-        if (fallbackReason !== 'missionError')
+        if (fallbackReason !== 'missionError') {
           actions.startFallback('missionError');
+        }
       }}
     >
       {renderMission({ progress, actions })}

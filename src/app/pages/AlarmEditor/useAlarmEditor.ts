@@ -55,8 +55,9 @@ export function useAlarmEditor(alarmId: string | undefined): AlarmEditor {
 
   function updateDraft(changes: Partial<AlarmDraft>): void {
     // A change made while saving would appear on screen but not be saved.
-    if (status === 'editing')
+    if (status === 'editing') {
       setDraft((current) => ({ ...current, ...changes }));
+    }
   }
 
   async function saveDraft(): Promise<void> {

@@ -22,8 +22,9 @@ export function useKeyboardScroll(): KeyboardScroll {
   const targetYRef = useRef(0);
 
   const revealTarget = useCallback(() => {
-    if (Keyboard.isVisible())
+    if (Keyboard.isVisible()) {
       scrollViewRef.current?.scrollTo({ y: targetYRef.current });
+    }
   }, []);
 
   useEffect(() => {

@@ -23,8 +23,9 @@ function formatOutcome({ state, durationSec }: Morning): string {
 
 function formatCompletedMissions(morning: Morning): string {
   const resultCount = getCompletedResults(morning).length;
-  if (morning.state !== 'completed')
+  if (morning.state !== 'completed') {
     return `${formatCount(resultCount, 'mission')} done`;
+  }
   return resultCount > 1
     ? `${formatCount(resultCount - 1, 'mission')} and the maze`
     : 'Maze only';

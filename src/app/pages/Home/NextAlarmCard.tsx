@@ -20,11 +20,12 @@ function describeAlarm(
   nextAlarm: Alarm | undefined,
   now: number,
 ): { heading: string; scheduleText: string } {
-  if (!nextAlarm)
+  if (!nextAlarm) {
     return {
       heading: 'No alarm set',
       scheduleText: 'Switch it on, or tap to change it',
     };
+  }
 
   const ringsAt = getNextOccurrence(nextAlarm, new Date(now));
   const countdown = formatTimeUntil(ringsAt, now);

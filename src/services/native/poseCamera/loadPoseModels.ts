@@ -20,8 +20,9 @@ function requireTflite(): typeof import('react-native-fast-tflite') {
 async function loadModel(assetId: number): Promise<TfliteModel> {
   // In an Android release build, the library can read a bundled asset only from a local copy.
   const { localUri, name } = await Asset.fromModule(assetId).downloadAsync();
-  if (localUri === null)
+  if (localUri === null) {
     throw new Error(`Model asset '${name}' has no localUri`);
+  }
   return requireTflite().loadTensorflowModel({ url: localUri }, []);
 }
 

@@ -46,8 +46,9 @@ export const MazeBoard = memo(function MazeBoard({
       });
       markerPosition.set(next);
       const cell = getNearestCell(maze.size, next);
-      if (cell !== getNearestCell(maze.size, previous))
+      if (cell !== getNearestCell(maze.size, previous)) {
         scheduleOnRN(onCellChange, cell);
+      }
     });
 
   return (

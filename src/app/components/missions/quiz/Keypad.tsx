@@ -36,7 +36,7 @@ export const Keypad = memo(function Keypad({ store }: Props): ReactNode {
 
   function renderKey(key: string): ReactNode {
     if (key === 'submit') return <SubmitKey store={store} />;
-    if (key === 'delete')
+    if (key === 'delete') {
       return (
         <QuizKey
           label="Delete digit"
@@ -44,6 +44,7 @@ export const Keypad = memo(function Keypad({ store }: Props): ReactNode {
           onPress={deleteDigit}
         />
       );
+    }
     return <QuizKey label={key} onPress={() => appendDigit(key)} />;
   }
 
