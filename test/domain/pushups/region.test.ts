@@ -5,6 +5,7 @@ import {
   getLetterboxRegion,
   mapToPicture,
 } from '../../../src/domain/pushups/region';
+import { assertProperty } from '../../support/assertProperty';
 import { buildPicture } from './poseBuilders';
 
 describe('getLetterboxRegion', () => {
@@ -26,18 +27,15 @@ describe('getLetterboxRegion', () => {
 
 describe('getBodyRegion', () => {
   it('puts the scale point straight above the centre at any rotation', () => {
-    const points = fc.record({ x: fc.nat(640), y: fc.nat(640) });
+    const pointArbitrary = fc.record({ x: fc.nat(640), y: fc.nat(640) });
 
-    fc.assert(
-      fc.property(points, points, (hipCenter, scalePoint) => {
-        const region = getBodyRegion(hipCenter, scalePoint);
+    assertProperty(pointArbitrary, pointArbitrary, (hipCenter, scalePoint) => {
+      const region = getBodyRegion(hipCenter, scalePoint);
 
-        expect(mapToPicture(region, 100, { x: 50, y: 10 })).toEqual({
-          x: expect.closeTo(scalePoint.x),
-          y: expect.closeTo(scalePoint.y),
-        });
-      }),
-      { seed: 1 },
-    );
+      expect(mapToPicture(region, 100, { x: 50, y: 10 })).toEqual({
+        x: expect.closeTo(scalePoint.x),
+        y: expect.closeTo(scalePoint.y),
+      });
+    });
   });
 });

@@ -8,12 +8,12 @@ import {
   createRepCounter,
   updateRepCounter,
 } from '../../../src/domain/pushups/repCounter';
+import { assertProperty } from '../../support/assertProperty';
 
 const TOP = createPushupKeypoints(0);
 const BOTTOM = createPushupKeypoints(1);
 const WRISTS = ['leftWrist', 'rightWrist'];
 const SHOULDERS = ['leftShoulder', 'rightShoulder'];
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 50 };
 
 function runCounter(keypointSequence, intervalMs = 500) {
   return keypointSequence
@@ -87,7 +87,7 @@ describe('updateRepCounter', () => {
   });
 
   it('counts every repetition at any pace, frame rate, body size and position', () => {
-    const recordings = fc.record({
+    const recordingArbitrary = fc.record({
       repCount: fc.integer({ min: 1, max: 10 }),
       periodMs: fc.integer({ min: 2000, max: 6000 }),
       intervalMs: fc.integer({ min: 100, max: 500 }),
@@ -95,21 +95,18 @@ describe('updateRepCounter', () => {
       deltaY: fc.integer({ min: -300, max: 300 }),
     });
 
-    fc.assert(
-      fc.property(
-        recordings,
-        ({ repCount, periodMs, intervalMs, scale, deltaY }) => {
-          const frameCount = Math.ceil((repCount * periodMs) / intervalMs) + 1;
-          const sequence = Array.from({ length: frameCount }, (_, index) =>
-            createPushupKeypoints(getPushupDepth(index * intervalMs, periodMs)),
-          ).map((keypoints) =>
-            translateKeypoints(scaleKeypoints(keypoints, scale), deltaY),
-          );
+    assertProperty(
+      recordingArbitrary,
+      ({ repCount, periodMs, intervalMs, scale, deltaY }) => {
+        const frameCount = Math.ceil((repCount * periodMs) / intervalMs) + 1;
+        const sequence = Array.from({ length: frameCount }, (_, index) =>
+          createPushupKeypoints(getPushupDepth(index * intervalMs, periodMs)),
+        ).map((keypoints) =>
+          translateKeypoints(scaleKeypoints(keypoints, scale), deltaY),
+        );
 
-          expect(runCounter(sequence, intervalMs).repCount).toBe(repCount);
-        },
-      ),
-      PROPERTY_OPTIONS,
+        expect(runCounter(sequence, intervalMs).repCount).toBe(repCount);
+      },
     );
   });
 
@@ -212,7 +209,7 @@ describe('updateRepCounter', () => {
     });
 
     it('never counts camera movement around a motionless body', () => {
-      const viewpoints = fc.array(
+      const viewpointsArbitrary = fc.array(
         fc.record({
           scalePercent: fc.integer({ min: 20, max: 300 }),
           deltaY: fc.integer({ min: -300, max: 300 }),
@@ -220,16 +217,13 @@ describe('updateRepCounter', () => {
         { minLength: 20 },
       );
 
-      fc.assert(
-        fc.property(viewpoints, (viewpointSequence) => {
-          const sequence = viewpointSequence.map(({ scalePercent, deltaY }) =>
-            translateKeypoints(scaleKeypoints(TOP, scalePercent / 100), deltaY),
-          );
+      assertProperty(viewpointsArbitrary, (viewpoints) => {
+        const sequence = viewpoints.map(({ scalePercent, deltaY }) =>
+          translateKeypoints(scaleKeypoints(TOP, scalePercent / 100), deltaY),
+        );
 
-          expect(runCounter(sequence).repCount).toBe(0);
-        }),
-        PROPERTY_OPTIONS,
-      );
+        expect(runCounter(sequence).repCount).toBe(0);
+      });
     });
   });
 });
