@@ -1,12 +1,13 @@
 import { SESSION_TIMEOUT_MS } from '../../src/domain/session/timing';
 import { MATH_MISSION } from '../support/builders';
-import { ALL_KEYS, readStoredJson } from '../support/faultyBackend';
+import { ALL_KEYS } from '../support/faultyBackend';
 import {
   EVERY_DAY,
   launchInMissions,
   launchRinging,
   launchWithAlarms,
 } from '../support/runtimeHarness';
+import { readStoredJson } from '../support/testStorage';
 
 /** A math alarm rings while the app is closed, and `unreadableKeys` cannot be read. */
 async function ringWhileClosed(unreadableKeys) {

@@ -1,6 +1,5 @@
 import { BACKUP_DELAY_MS } from '../../src/domain/session/timing';
 import { ALARM_TIME, LOGIC_MISSION, MATH_MISSION } from '../support/builders';
-import { readStoredJson, writeStoredJson } from '../support/faultyBackend';
 import {
   advanceTime,
   launchInMissions,
@@ -8,6 +7,7 @@ import {
   launchWithAlarms,
   MINUTE_MS,
 } from '../support/runtimeHarness';
+import { readStoredJson, writeStoredJson } from '../support/testStorage';
 
 describe('a fired alarm', () => {
   it('starts a session with its missions and the maze', async () => {

@@ -2,9 +2,9 @@ import {
   createSampleMornings,
   storeSampleHistory,
 } from '../../dev/sampleHistory';
-import { createStorage } from '../../src/storage/storage';
 import { EVENING } from '../support/builders';
-import { launchWithAlarms } from '../support/runtimeHarness';
+import { createHarness } from '../support/runtimeHarness';
+import { createTestStorage } from '../support/testStorage';
 
 /** Logic questions have the longest deduplication keys, so this alarm has the largest session. */
 const LARGEST_ALARM = {
@@ -14,12 +14,14 @@ const LARGEST_ALARM = {
 };
 
 async function startMissionsWithHistory(morningCount) {
-  const app = await launchWithAlarms(LARGEST_ALARM);
+  const app = await createHarness();
+  const { storage } = await createTestStorage();
   await storeSampleHistory(
-    createStorage(app.backend, jest.fn()),
+    storage,
     createSampleMornings(EVENING, morningCount),
   );
   await app.launchApp();
+  await app.saveAlarm(LARGEST_ALARM);
   await app.ringNextAlarm();
   await app.startMissions();
   return app;

@@ -1,13 +1,14 @@
 import { getCompletedResults } from '../../src/domain/session/session';
 import { SESSION_TIMEOUT_MS } from '../../src/domain/session/timing';
 import { MATH_MISSION } from '../support/builders';
-import { ALL_KEYS, readStoredJson } from '../support/faultyBackend';
+import { ALL_KEYS } from '../support/faultyBackend';
 import {
   DAY_MS,
   EVERY_DAY,
   launchRinging,
   launchWithAlarms,
 } from '../support/runtimeHarness';
+import { readStoredJson } from '../support/testStorage';
 
 async function launchUnwritable(...draftOverrides) {
   const app = await launchWithAlarms(...draftOverrides);

@@ -19,9 +19,8 @@ import {
 import { readHistory, writeHistory } from '../../src/storage/historyStorage';
 import { serializeEntry } from '../../src/storage/storage';
 import fixture from '../fixtures/storage-v1.json';
-import { writeStoredJson } from '../support/faultyBackend';
 import { createHarness } from '../support/runtimeHarness';
-import { createTestStorage } from './createTestStorage';
+import { createTestStorage, writeStoredJson } from '../support/testStorage';
 
 it('loads whole, and is written back unchanged', async () => {
   const { storage, errors } = await createTestStorage(fixture);

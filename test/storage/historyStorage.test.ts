@@ -7,8 +7,7 @@ import {
   writeHistory,
 } from '../../src/storage/historyStorage';
 import { EVENING } from '../support/builders';
-import { readStoredJson } from '../support/faultyBackend';
-import { createTestStorage } from './createTestStorage';
+import { createTestStorage, readStoredJson } from '../support/testStorage';
 
 /** From 6 January 2027 back to 28 December 2026. */
 const MORNINGS = createSampleMornings(EVENING, 10);

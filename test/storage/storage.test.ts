@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { alarmsEntry, settingsEntry } from '../../src/storage/entries';
 import { ALL_KEYS } from '../support/faultyBackend';
-import { createTestStorage } from './createTestStorage';
+import { createTestStorage } from '../support/testStorage';
 
 async function readCorruptCopies() {
   const keys = await AsyncStorage.getAllKeys();

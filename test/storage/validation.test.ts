@@ -9,7 +9,7 @@ import {
   streakEntry,
 } from '../../src/storage/entries';
 import fixture from '../fixtures/storage-v1.json';
-import { createTestStorage } from './createTestStorage';
+import { createTestStorage } from '../support/testStorage';
 
 const QUIZ_PROGRESS = fixture['v1/open-sessions']
   .map(({ progress }) => progress)

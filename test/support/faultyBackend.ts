@@ -46,11 +46,3 @@ export function createFaultyBackend() {
     },
   };
 }
-
-export async function readStoredJson(key) {
-  return JSON.parse(await AsyncStorage.getItem(key));
-}
-
-export function writeStoredJson(key, value) {
-  return AsyncStorage.setItem(key, JSON.stringify(value));
-}

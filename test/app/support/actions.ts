@@ -1,5 +1,4 @@
 import { AccessibilityInfo } from 'react-native';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
@@ -19,6 +18,7 @@ import {
   evaluateExpression,
   findCorrectChoices,
 } from '../../support/solveProblem';
+import { readStoredJson } from '../../support/testStorage';
 
 /** No math problem has an answer below 3. */
 export const WRONG_ANSWER = 1;
@@ -104,9 +104,7 @@ export async function measureMazeBoard() {
 
 /** Returns the cell centres from the start to the exit of the stored maze. */
 export async function readMazeSolution() {
-  const [{ progress }] = JSON.parse(
-    await AsyncStorage.getItem(openSessionsEntry.key),
-  );
+  const [{ progress }] = await readStoredJson(openSessionsEntry.key);
   const maze = generateMaze(progress.size, progress.seed);
   return getPathFromStart(maze, getExitCell(maze.size)).map((cell) =>
     getCellCenter(maze.size, cell),

@@ -10,9 +10,9 @@ import { App } from '../../../src/app';
 import { DEFAULT_SETTINGS } from '../../../src/domain/settings';
 import { writeAlarms } from '../../../src/storage/alarmStorage';
 import { settingsEntry } from '../../../src/storage/entries';
-import { createStorage, serializeEntry } from '../../../src/storage/storage';
 import { buildAlarm, EVENING } from '../../support/builders';
 import { createFakeLoopPlayer } from '../../support/fakeLoopPlayer';
+import { createTestStorage } from '../../support/testStorage';
 import { advanceTime, pressButton } from './actions';
 
 beforeEach(async () => {
@@ -64,13 +64,9 @@ export async function renderFreshApp(deviceState = {}) {
 
 /** Renders Home, after the first launch, with `alarms` stored. */
 export async function renderApp({ alarms = [], ...deviceState } = {}) {
-  const storage = createStorage(AsyncStorage, jest.fn());
-  storage.writeEntries(
-    serializeEntry(settingsEntry, {
-      ...DEFAULT_SETTINGS,
-      permissionsPrompted: true,
-    }),
-  );
+  const { storage } = await createTestStorage({
+    [settingsEntry.key]: { ...DEFAULT_SETTINGS, permissionsPrompted: true },
+  });
   writeAlarms(storage, alarms);
   await storage.flushWrites();
   return renderFreshApp({ permissionStatus: 'granted', ...deviceState });

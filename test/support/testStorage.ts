@@ -1,7 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createStorage } from '../../src/storage/storage';
-import { createFaultyBackend, writeStoredJson } from '../support/faultyBackend';
+import { createFaultyBackend } from './faultyBackend';
+
+export async function readStoredJson(key) {
+  return JSON.parse(await AsyncStorage.getItem(key));
+}
+
+export function writeStoredJson(key, value) {
+  return AsyncStorage.setItem(key, JSON.stringify(value));
+}
 
 /** Replaces the content of AsyncStorage with `storedValues`, a map from key to JSON value. */
 export async function createTestStorage(storedValues = {}) {
