@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import {
   evaluateExpression,
-  findCorrectChoices,
+  solveProblem,
 } from '../../test/support/solveProblem';
 
 export function getButton(page, name) {
@@ -85,6 +85,6 @@ export async function solveLogicQuestions(page, questionCount) {
       .getByTestId('choices')
       .getByRole('button')
       .allTextContents();
-    await pressButton(page, findCorrectChoices(prompt, choices)[0]);
+    await pressButton(page, solveProblem({ prompt, choices }));
   }
 }

@@ -4,6 +4,7 @@ import { buildAlarm } from '../support/builders';
 import {
   completeMorning,
   getButton,
+  openNewAlarmEditor,
   pressButton,
   selectPickerValue,
 } from './support/actions';
@@ -13,11 +14,6 @@ async function renderSettings() {
   const app = await renderApp({ alarms: [buildAlarm()] });
   await pressButton('Settings');
   return app;
-}
-
-async function openNewAlarmEditor() {
-  await pressButton('Alarms');
-  await pressButton('Add alarm');
 }
 
 describe('settings', () => {

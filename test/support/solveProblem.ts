@@ -65,3 +65,9 @@ export function findCorrectChoices(
   }
   return choices.filter((choice) => isOddOneOut(choice, choices));
 }
+
+export function solveProblem({ prompt, choices }) {
+  return choices
+    ? findCorrectChoices(prompt, choices)[0]
+    : String(evaluateExpression(prompt));
+}

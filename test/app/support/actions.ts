@@ -14,10 +14,7 @@ import {
   getPathFromStart,
 } from '../../../src/domain/maze/maze';
 import { openSessionsEntry } from '../../../src/storage/entries';
-import {
-  evaluateExpression,
-  findCorrectChoices,
-} from '../../support/solveProblem';
+import { evaluateExpression, solveProblem } from '../../support/solveProblem';
 import { readStoredJson } from '../../support/testStorage';
 
 /** No math problem has an answer below 3. */
@@ -85,7 +82,7 @@ export async function answerLogicQuestion({ isCorrect }) {
   const choices = getChoiceButtons().map(
     ({ props }) => props.accessibilityLabel,
   );
-  const [correctChoice] = findCorrectChoices(readPrompt(), choices);
+  const correctChoice = solveProblem({ prompt: readPrompt(), choices });
   await pressButton(
     choices.find((choice) => (choice === correctChoice) === isCorrect),
   );
@@ -127,6 +124,11 @@ export async function dragThroughPoints(points) {
 export async function solveMaze() {
   await measureMazeBoard();
   await dragThroughPoints(await readMazeSolution());
+}
+
+export async function openNewAlarmEditor() {
+  await pressButton('Alarms');
+  await pressButton('Add alarm');
 }
 
 /** Presses the mission sheet's main button, and waits for the sheet to close. */

@@ -13,7 +13,7 @@ import { settingsEntry } from '../../../src/storage/entries';
 import { buildAlarm, EVENING } from '../../support/builders';
 import { createFakeLoopPlayer } from '../../support/fakeLoopPlayer';
 import { createTestStorage } from '../../support/testStorage';
-import { advanceTime, pressButton } from './actions';
+import { advanceTime, openNewAlarmEditor, pressButton } from './actions';
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: EVENING });
@@ -74,8 +74,7 @@ export async function renderApp({ alarms = [], ...deviceState } = {}) {
 
 export async function renderNewAlarmEditor(options = {}) {
   const app = await renderApp(options);
-  await pressButton('Alarms');
-  await pressButton('Add alarm');
+  await openNewAlarmEditor();
   return app;
 }
 

@@ -5,12 +5,11 @@ import {
   submitQuizAnswer,
 } from '../../../src/domain/quiz/quizState';
 import { assertProperty } from '../../support/assertProperty';
-import { parseIntegers } from '../../support/solveProblem';
+import { parseIntegers, solveProblem } from '../../support/solveProblem';
 import {
   createQuizArbitrary,
   MISSIONS,
   playQuiz,
-  solveProblem,
   submitWrongAnswer,
 } from './quizBuilders';
 

@@ -5,10 +5,7 @@ import {
   submitQuizAnswer,
 } from '../../../src/domain/quiz/quizState';
 import { seedArbitrary } from '../../support/assertProperty';
-import {
-  evaluateExpression,
-  findCorrectChoices,
-} from '../../support/solveProblem';
+import { solveProblem } from '../../support/solveProblem';
 
 export const MISSIONS = {
   easy: { type: 'math', difficulty: 'easy', count: 10 },
@@ -16,12 +13,6 @@ export const MISSIONS = {
   hard: { type: 'math', difficulty: 'hard', count: 10 },
   logic: { type: 'logic', count: 10 },
 };
-
-export function solveProblem({ prompt, choices }) {
-  return choices
-    ? findCorrectChoices(prompt, choices)[0]
-    : String(evaluateExpression(prompt));
-}
 
 export function submitCorrectAnswer(quiz) {
   return submitQuizAnswer(quiz, solveProblem(quiz.problem));
