@@ -3,16 +3,16 @@ import { test as base, expect } from '@playwright/test';
 /** Opens the app. Every test fails on a console error or warning, or a request to another origin. */
 export const test = base.extend({
   page: async ({ page, baseURL }, runTest) => {
-    const problems = [];
-    page.on('pageerror', (error) => problems.push(error.message));
+    const errorMessages = [];
+    page.on('pageerror', (error) => errorMessages.push(error.message));
     page.on('console', (message) => {
       if (['error', 'warning'].includes(message.type())) {
-        problems.push(message.text());
+        errorMessages.push(message.text());
       }
     });
     page.on('request', (request) => {
       if (!request.url().startsWith(baseURL)) {
-        problems.push(`Request to ${request.url()}`);
+        errorMessages.push(`Request to ${request.url()}`);
       }
     });
     await page.addInitScript(recordAudioElements);
@@ -20,7 +20,7 @@ export const test = base.extend({
 
     await runTest(page);
 
-    expect(problems).toEqual([]);
+    expect(errorMessages).toEqual([]);
   },
 });
 

@@ -17,7 +17,7 @@ const EXIT_CELL = getExitCell(SIZE);
 const MAX_MARKER_LAG = 1.8;
 const MAX_STROKE_COUNT = 20;
 
-const STEADY = {
+const STEADY_PROFILE = {
   cellsPerSec: 4,
   cornerRadius: 0.2,
   overshoot: 0,
@@ -119,7 +119,7 @@ describe.each([60, 120])('tracing a 14×14 maze at %i Hz', (frameRate) => {
       },
     ],
   ])('takes %s at most two strokes on average', (_name, overrides) => {
-    const profile = { ...STEADY, ...overrides, frameRate };
+    const profile = { ...STEADY_PROFILE, ...overrides, frameRate };
     const random = createRandom(1);
 
     const strokeCount = mazes.reduce(

@@ -3,8 +3,8 @@ import { createQuizState } from '../../../src/domain/quiz/quizState';
 import { assertProperty, seedArbitrary } from '../../support/assertProperty';
 import { parseIntegers } from '../../support/solveProblem';
 import {
+  applySubmissions,
   MISSIONS,
-  playQuiz,
   submitCorrectAnswer,
   submitWrongAnswer,
 } from './quizBuilders';
@@ -24,8 +24,8 @@ function findRepeats(states) {
   );
 }
 
-function playWrongAnswers(quiz, count) {
-  return playQuiz(quiz, Array(count).fill(submitWrongAnswer));
+function applyWrongAnswers(quiz, count) {
+  return applySubmissions(quiz, Array(count).fill(submitWrongAnswer));
 }
 
 describe.each(Object.entries(MISSIONS))(
@@ -33,7 +33,7 @@ describe.each(Object.entries(MISSIONS))(
   (_name, mission) => {
     it('prevents a repeat after correct answers', () => {
       assertProperty(seedArbitrary, (seed) => {
-        const states = playQuiz(
+        const states = applySubmissions(
           createQuizState(mission, seed),
           Array(mission.count - 1).fill(submitCorrectAnswer),
         );
@@ -44,7 +44,7 @@ describe.each(Object.entries(MISSIONS))(
 
     it('prevents a repeat of the last 30 problems after wrong answers', () => {
       const repeats = createRange(10).flatMap((seed) =>
-        findRepeats(playWrongAnswers(createQuizState(mission, seed), 300)),
+        findRepeats(applyWrongAnswers(createQuizState(mission, seed), 300)),
       );
 
       expect(repeats).toEqual([]);
@@ -52,8 +52,8 @@ describe.each(Object.entries(MISSIONS))(
 
     it('prevents a repeat in the next mission, even from the same seed', () => {
       assertProperty(seedArbitrary, (seed) => {
-        const first = playWrongAnswers(createQuizState(mission, seed), 5);
-        const second = playWrongAnswers(
+        const first = applyWrongAnswers(createQuizState(mission, seed), 5);
+        const second = applyWrongAnswers(
           createQuizState(mission, seed, first.at(-1).recentProblemKeys),
           5,
         );
@@ -63,7 +63,7 @@ describe.each(Object.entries(MISSIONS))(
     });
 
     it('holds at most 30 keys', () => {
-      const quiz = playWrongAnswers(createQuizState(mission, 1), 50).at(-1);
+      const quiz = applyWrongAnswers(createQuizState(mission, 1), 50).at(-1);
 
       expect(quiz.recentProblemKeys).toHaveLength(WINDOW_SIZE);
     });

@@ -4,9 +4,9 @@ import { LOGIC_KINDS } from '../../../src/domain/quiz/problem';
 import { createQuizState } from '../../../src/domain/quiz/quizState';
 import { assertProperty, seedArbitrary } from '../../support/assertProperty';
 import {
+  applySubmissions,
   createQuizArbitrary,
   MISSIONS,
-  playQuiz,
   submitCorrectAnswer,
   submitWrongAnswer,
 } from './quizBuilders';
@@ -16,7 +16,7 @@ describe('the questions of a logic quiz', () => {
     const wrongCountsArbitrary = fc.tuple(fc.nat(2), fc.nat(2), fc.nat(2));
 
     assertProperty(seedArbitrary, wrongCountsArbitrary, (seed, wrongCounts) => {
-      const states = playQuiz(
+      const states = applySubmissions(
         createQuizState({ type: 'logic', count: 3 }, seed),
         wrongCounts.flatMap((wrongCount) => [
           ...Array(wrongCount).fill(submitWrongAnswer),

@@ -7,9 +7,9 @@ import {
 import { assertProperty } from '../../support/assertProperty';
 import { parseIntegers, solveProblem } from '../../support/solveProblem';
 import {
+  applySubmissions,
   createQuizArbitrary,
   MISSIONS,
-  playQuiz,
   submitWrongAnswer,
 } from './quizBuilders';
 
@@ -34,7 +34,7 @@ describe.each(DIFFICULTIES)('the replacement problem on %s', (difficulty) => {
 
   it("is not solved by the failed problem's answer", () => {
     // Two unrelated Hard problems have equal answers about once in 3,000 pairs.
-    const answers = playQuiz(
+    const answers = applySubmissions(
       createQuizState(MISSIONS[difficulty], 1),
       Array(10_000).fill(submitWrongAnswer),
     ).map(({ problem }) => solveProblem(problem));

@@ -28,7 +28,7 @@ export function submitWrongAnswer(quiz) {
 }
 
 /** Returns `quiz` and its state after each function in `submissions`. */
-export function playQuiz(quiz, submissions) {
+export function applySubmissions(quiz, submissions) {
   const states = [quiz];
   for (const submit of submissions) states.push(submit(states.at(-1)));
   return states;
@@ -43,6 +43,6 @@ export function createQuizArbitrary(mission) {
   return fc
     .tuple(seedArbitrary, submissionsArbitrary)
     .map(([seed, submissions]) =>
-      playQuiz(createQuizState(mission, seed), submissions).at(-1),
+      applySubmissions(createQuizState(mission, seed), submissions).at(-1),
     );
 }

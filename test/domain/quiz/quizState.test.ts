@@ -5,9 +5,9 @@ import {
 } from '../../../src/domain/quiz/quizState';
 import { assertProperty } from '../../support/assertProperty';
 import {
+  applySubmissions,
   createQuizArbitrary,
   MISSIONS,
-  playQuiz,
   submitCorrectAnswer,
   submitWrongAnswer,
 } from './quizBuilders';
@@ -56,11 +56,10 @@ describe.each(Object.entries(MISSIONS))('the %s quiz', (_name, mission) => {
   });
 
   it('completes with the last correct answer', () => {
-    const states = playQuiz(createQuizState({ ...mission, count: 2 }, 1), [
-      submitCorrectAnswer,
-      submitWrongAnswer,
-      submitCorrectAnswer,
-    ]);
+    const states = applySubmissions(
+      createQuizState({ ...mission, count: 2 }, 1),
+      [submitCorrectAnswer, submitWrongAnswer, submitCorrectAnswer],
+    );
 
     expect(states.map(isQuizComplete)).toEqual([false, false, false, true]);
   });

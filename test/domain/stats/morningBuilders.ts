@@ -25,7 +25,7 @@ export function buildJanuaryMorning(day, overrides = {}) {
   return buildMorning(getJanuaryTime(day), overrides);
 }
 
-export const ABANDONED = {
+export const ABANDONED_FIELDS = {
   state: 'abandoned',
   stoppedAt: undefined,
   durationSec: undefined,

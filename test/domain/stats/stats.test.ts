@@ -5,7 +5,7 @@ import {
   getFavoriteMission,
 } from '../../../src/domain/stats/stats';
 import {
-  ABANDONED,
+  ABANDONED_FIELDS,
   buildJanuaryMorning,
   buildMorning,
   getJanuaryTime,
@@ -51,7 +51,7 @@ describe('getFavoriteMission', () => {
 
   it('ignores a mission that was not completed', () => {
     const morning = buildJanuaryMorning(5, {
-      ...ABANDONED,
+      ...ABANDONED_FIELDS,
       results: [{ type: 'math' }],
     });
 
@@ -59,7 +59,10 @@ describe('getFavoriteMission', () => {
   });
 
   it('counts a completed mission of an abandoned morning', () => {
-    const morning = { ...completeMissions(5, ['pushups']), ...ABANDONED };
+    const morning = {
+      ...completeMissions(5, ['pushups']),
+      ...ABANDONED_FIELDS,
+    };
 
     expect(getFavoriteMission([morning])).toBe('pushups');
   });
@@ -112,7 +115,7 @@ describe('getDailyDurations', () => {
     const mornings = [
       buildMorning(getJanuaryTime(20, 15), { durationSec: 30 }),
       buildMorning(getJanuaryTime(20, 11), { durationSec: 120 }),
-      buildMorning(getJanuaryTime(20, 7), ABANDONED),
+      buildMorning(getJanuaryTime(20, 7), ABANDONED_FIELDS),
     ];
 
     expect(getBars(mornings)).toEqual({ 20: 120 });

@@ -6,7 +6,7 @@ import {
   INITIAL_STREAK,
 } from '../../../src/domain/stats/streak';
 import {
-  ABANDONED,
+  ABANDONED_FIELDS,
   buildJanuaryMorning,
   buildMorning,
   getJanuaryTime,
@@ -85,14 +85,14 @@ describe('the current streak', () => {
   });
 
   it('is 0 after an abandoned morning', () => {
-    const morning = buildJanuaryMorning(7, ABANDONED);
+    const morning = buildJanuaryMorning(7, ABANDONED_FIELDS);
 
     expect(countSessions(buildStreak(5, 6), [morning]).current).toBe(0);
   });
 
   it('is 1 after a completion on the day of an abandoned morning', () => {
     const streak = countSessions(buildStreak(5, 6), [
-      buildMorning(getJanuaryTime(6, 9), ABANDONED),
+      buildMorning(getJanuaryTime(6, 9), ABANDONED_FIELDS),
       buildMorning(getJanuaryTime(6, 15)),
     ]);
 
@@ -114,7 +114,7 @@ describe('the best streak', () => {
   });
 
   it('is unchanged by an abandoned morning', () => {
-    const morning = buildJanuaryMorning(7, ABANDONED);
+    const morning = buildJanuaryMorning(7, ABANDONED_FIELDS);
 
     expect(countSessions(buildStreak(5, 6), [morning]).best).toBe(2);
   });
