@@ -175,13 +175,21 @@ describe('the backup alarm', () => {
 });
 
 describe('a snooze', () => {
-  it('stops the sound and pushes the backup once, to its end', async () => {
-    const { ringer, player, pushBackup } = await startRinger();
+  it('keeps the sound off', async () => {
+    const { ringer, player } = await startRinger();
 
     await ringer.snoozeRinging('session-1', 60_000);
     await jest.advanceTimersByTimeAsync(59_000);
 
     expect(player.isPlaying).toBe(false);
+  });
+
+  it('pushes the backup once, to its end', async () => {
+    const { ringer, pushBackup } = await startRinger();
+
+    await ringer.snoozeRinging('session-1', 60_000);
+    await jest.advanceTimersByTimeAsync(59_000);
+
     expect(pushBackup.mock.calls).toEqual([['session-1', 60_000]]);
   });
 

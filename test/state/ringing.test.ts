@@ -168,13 +168,20 @@ describe('the backup alarm', () => {
 });
 
 describe('completion', () => {
-  it('stops the sound and shows the duration', async () => {
+  it('stops the sound', async () => {
+    const app = await launchRinging();
+
+    await app.completeSession();
+
+    expect(app.isPlaying).toBe(false);
+  });
+
+  it('measures the duration from the first ring', async () => {
     const app = await launchRinging();
     await advanceTime(90_000);
 
     await app.completeSession();
 
-    expect(app.isPlaying).toBe(false);
     expect(app.getState('sessionStore').completedSession.durationSec).toBe(90);
   });
 
@@ -192,12 +199,19 @@ describe('completion', () => {
     ]);
   });
 
-  it('acknowledges the occurrence and removes the open session', async () => {
+  it('acknowledges the occurrence', async () => {
     const app = await launchRinging();
 
     await app.completeSession();
 
     expect(app.deviceState.occurrences).toEqual([]);
+  });
+
+  it('removes the open session from storage', async () => {
+    const app = await launchRinging();
+
+    await app.completeSession();
+
     expect(await readStoredJson('v1/open-sessions')).toEqual([]);
   });
 

@@ -21,13 +21,22 @@ async function launchAfterMorning(...draftOverrides) {
 }
 
 describe('the streak', () => {
-  it('grows on consecutive days and is stored with the fastest time', async () => {
+  it('grows on consecutive days', async () => {
     const app = await launchAfterMorning(DAILY_ALARM);
 
     await completeNextMorning(app, 60_000);
     await app.launchApp();
 
-    expect(app.streak).toMatchObject({ current: 2, best: 2, fastestSec: 60 });
+    expect(app.streak).toMatchObject({ current: 2, best: 2 });
+  });
+
+  it('stores the fastest wake-up', async () => {
+    const app = await launchAfterMorning(DAILY_ALARM);
+
+    await completeNextMorning(app, 60_000);
+    await app.launchApp();
+
+    expect(app.streak.fastestSec).toBe(60);
   });
 
   it('is unchanged by a second completion on the same day', async () => {

@@ -17,12 +17,19 @@ async function launchUnwritable(...draftOverrides) {
 }
 
 describe('an alarm that cannot be written', () => {
-  it('is reported, and stays in memory and scheduled', async () => {
+  it('is reported', async () => {
     const app = await launchUnwritable();
 
     await app.saveAlarm();
 
     expect(app.errors).toEqual(['writeFailed']);
+  });
+
+  it('stays in memory with its system alarm', async () => {
+    const app = await launchUnwritable();
+
+    await app.saveAlarm();
+
     expect(app.alarms).toHaveLength(1);
     expect(app.deviceState.primaryAlarms).toHaveLength(1);
   });

@@ -114,12 +114,19 @@ describe('a failed write', () => {
     return context;
   }
 
-  it('is reported, and retried by flushWrites', async () => {
+  it('is reported', async () => {
     const { storage, errors } = await failOneWrite();
+
+    await storage.flushWrites();
+
+    expect(errors).toEqual(['writeFailed']);
+  });
+
+  it('is retried by flushWrites', async () => {
+    const { storage } = await failOneWrite();
 
     expect(await storage.flushWrites()).toBe(true);
 
-    expect(errors).toEqual(['writeFailed']);
     expect(await AsyncStorage.getItem('key')).toBe('unsaved');
   });
 

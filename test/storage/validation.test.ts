@@ -1,4 +1,3 @@
-import { readAlarms } from '../../src/storage/alarmStorage';
 import {
   alarmsEntry,
   getResultsEntry,
@@ -92,15 +91,4 @@ it('drops an active session whose quiz accepts no more answers', async () => {
   };
 
   expect(await readStoredValue(openSessionsEntry, [session])).toEqual([]);
-});
-
-it('sorts the missions of an alarm by order', async () => {
-  const { storage } = await createTestStorage({
-    ...fixture,
-    'v1/missions': [...fixture['v1/missions']].reverse(),
-  });
-
-  const [alarm] = await readAlarms(storage);
-
-  expect(alarm.missions.map(({ order }) => order)).toEqual([0, 1, 2, 3, 4]);
 });

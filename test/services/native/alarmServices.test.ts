@@ -83,18 +83,24 @@ describe.each(['Android', 'iOS'])('on %s', (platform) => {
     },
   );
 
-  it('adds and removes a listener for onAlarmFired', () => {
-    const { alarmScheduler, nativeModule, subscription } =
-      createServices(platform);
+  it('addAlarmFiredListener subscribes to onAlarmFired', () => {
+    const { alarmScheduler, nativeModule } = createServices(platform);
     const listener = jest.fn();
 
-    const removeListener = alarmScheduler.addAlarmFiredListener(listener);
-    removeListener();
+    alarmScheduler.addAlarmFiredListener(listener);
 
     expect(nativeModule.addListener).toHaveBeenCalledWith(
       'onAlarmFired',
       listener,
     );
+  });
+
+  it('removing the listener removes the native subscription', () => {
+    const { alarmScheduler, subscription } = createServices(platform);
+    const removeListener = alarmScheduler.addAlarmFiredListener(jest.fn());
+
+    removeListener();
+
     expect(subscription.remove).toHaveBeenCalled();
   });
 
