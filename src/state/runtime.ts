@@ -119,5 +119,5 @@ export function createRuntime(dependencies: StoreDependencies): Runtime {
     return () => cleanupFunctions.forEach((cleanUp) => cleanUp());
   }
 
-  return { ...stores, runtimeStore, start, setForeground, refreshStores };
+  return { ...stores, start, setForeground, refreshStores };
 }
