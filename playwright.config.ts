@@ -9,6 +9,10 @@ export default defineConfig({
   timeout: 180_000,
   fullyParallel: true,
   reporter: 'list',
+  projects: [
+    { name: 'test' },
+    { name: 'bench', testMatch: '*.bench.ts', workers: 1 },
+  ],
   use: {
     baseURL: `http://${PREVIEW_ADDRESS}`,
     viewport: { width: 390, height: 844 },

@@ -25,6 +25,14 @@ export function BottomBar(): ReactNode {
   const route = useRoute();
   const insets = useSafeAreaInsets();
 
+  /** Only Home stays mounted below another tab, so the back button returns to it. */
+  function openTab(name: (typeof TABS)[number]['name']): void {
+    if (name === route.name) return;
+    if (name === 'Home') navigation.popTo(name);
+    else if (route.name === 'Home') navigation.navigate(name);
+    else navigation.replace(name);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, icon }) => {
@@ -35,7 +43,7 @@ export function BottomBar(): ReactNode {
             key={name}
             role={TAB_ROLE}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(name, undefined, { pop: true })}
+            onPress={() => openTab(name)}
             style={styles.tab}
           >
             <Icon

@@ -9,8 +9,8 @@ export function ScrollColumn(
 ): ReactNode {
   return (
     <ScrollView
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
+      style={scrollColumnStyles.scrollView}
+      contentContainerStyle={scrollColumnStyles.content}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       {...props}
@@ -18,7 +18,7 @@ export function ScrollColumn(
   );
 }
 
-const styles = StyleSheet.create({
+export const scrollColumnStyles = StyleSheet.create({
   scrollView: { marginHorizontal: -spacing.lg },
   content: {
     flexGrow: 1,

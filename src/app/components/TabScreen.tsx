@@ -11,7 +11,7 @@ import { TitleUnderline } from './TitleUnderline';
 type Props = Pick<SkyProps, 'sunElevation'> & {
   title: string;
   headerAction?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** A screen with a title and the bottom bar. */

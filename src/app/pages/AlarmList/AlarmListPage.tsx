@@ -1,19 +1,28 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { colors, radii } from '../../../config/theme';
 import { IconButton } from '../../components/IconButton';
 import { NoAlarmCard } from '../../components/NoAlarmCard';
 import { PermissionBanner } from '../../components/PermissionBanner';
-import { ScrollColumn } from '../../components/ScrollColumn';
+import { scrollColumnStyles } from '../../components/ScrollColumn';
 import { TabScreen } from '../../components/TabScreen';
-import { useAlarmStore } from '../../context/RuntimeContext';
+import {
+  useAlarmStore,
+  usePermissionStore,
+} from '../../context/RuntimeContext';
 import type { PageProps } from '../../routes';
 import { AlarmListItem } from './AlarmListItem';
+
+/** The cards beyond these render after the screen has appeared. */
+const VISIBLE_ALARM_COUNT = 5;
 
 /** Every alarm, in order of time. */
 export function AlarmListPage({ navigation }: PageProps<'Alarms'>): ReactNode {
   const alarms = useAlarmStore((state) => state.alarms);
+  const hasPermission = usePermissionStore(
+    (state) => state.status === 'granted',
+  );
   return (
     <TabScreen
       title="Alarms"
@@ -27,13 +36,15 @@ export function AlarmListPage({ navigation }: PageProps<'Alarms'>): ReactNode {
         />
       }
     >
-      <ScrollColumn>
-        <PermissionBanner />
-        {alarms.length === 0 && <NoAlarmCard />}
-        {alarms.map((alarm) => (
-          <AlarmListItem key={alarm.id} alarm={alarm} />
-        ))}
-      </ScrollColumn>
+      <FlatList
+        data={alarms}
+        renderItem={({ item }) => <AlarmListItem alarm={item} />}
+        initialNumToRender={VISIBLE_ALARM_COUNT}
+        ListHeaderComponent={hasPermission ? null : PermissionBanner}
+        ListEmptyComponent={NoAlarmCard}
+        style={scrollColumnStyles.scrollView}
+        contentContainerStyle={scrollColumnStyles.content}
+      />
     </TabScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
@@ -15,6 +15,10 @@ import { RecordGrid } from './RecordGrid';
 /** The records, the 30-day chart and the history. */
 export function StatsPage(): ReactNode {
   const { mornings, loadStatus } = useHistoryStore((state) => state);
+  // The list takes several frames to lay out, so the tab appears first.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return <TabScreen title="Stats" />;
+
   return (
     <TabScreen title="Stats">
       {mornings.length === 0 ? (
