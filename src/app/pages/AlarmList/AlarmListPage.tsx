@@ -40,6 +40,7 @@ export function AlarmListPage({ navigation }: PageProps<'Alarms'>): ReactNode {
         data={alarms}
         renderItem={({ item }) => <AlarmListItem alarm={item} />}
         initialNumToRender={VISIBLE_ALARM_COUNT}
+        // A header that renders nothing would still add a gap above the first card.
         ListHeaderComponent={hasPermission ? null : PermissionBanner}
         ListEmptyComponent={NoAlarmCard}
         style={scrollColumnStyles.scrollView}

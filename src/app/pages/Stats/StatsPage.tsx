@@ -5,7 +5,10 @@ import { FlashList } from '@shopify/flash-list';
 import { spacing } from '../../../config/theme';
 import { LoadStatusView } from '../../components/LoadStatusView';
 import { MessageCard } from '../../components/MessageCard';
-import { ScrollColumn } from '../../components/ScrollColumn';
+import {
+  ScrollColumn,
+  scrollColumnStyles,
+} from '../../components/ScrollColumn';
 import { TabScreen } from '../../components/TabScreen';
 import { useHistoryStore } from '../../context/RuntimeContext';
 import { DurationChart } from './DurationChart';
@@ -48,7 +51,7 @@ export function StatsPage(): ReactNode {
               <DurationChart mornings={mornings} />
             </View>
           }
-          style={styles.list}
+          style={scrollColumnStyles.scrollView}
           contentContainerStyle={styles.listContent}
         />
       )}
@@ -57,7 +60,6 @@ export function StatsPage(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -spacing.lg },
   listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   header: { gap: spacing.md, marginBottom: spacing.md },
 });
