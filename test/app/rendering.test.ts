@@ -3,17 +3,20 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as mazeWalls from '../../src/app/components/missions/maze/MazeWalls';
 import * as quizKey from '../../src/app/components/missions/quiz/QuizKey';
 import * as sun from '../../src/app/components/Sun';
+import * as timeWheels from '../../src/app/pages/AlarmEditor/TimeWheels';
 import { MATH_MISSION } from '../support/builders';
 import {
   dragThroughPoints,
   measureMazeBoard,
+  pressButton,
   readMazeSolution,
   readPrompt,
   submitWrongAnswers,
 } from './support/actions';
-import { renderMissions } from './support/renderApp';
+import { renderMissions, renderNewAlarmEditor } from './support/renderApp';
 
 const renderKey = jest.spyOn(quizKey, 'QuizKey');
+const renderWheels = jest.spyOn(timeWheels, 'TimeWheels');
 const renderWalls = jest.spyOn(mazeWalls, 'MazeWalls');
 // The sun renders whenever the background does.
 const renderSun = jest.spyOn(sun, 'Sun');
@@ -62,5 +65,15 @@ describe('dragging the maze marker', () => {
     await dragThroughPoints((await readMazeSolution()).slice(0, -1));
 
     expect(renderWalls).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('selecting a repeat day', () => {
+  it('does not render the time wheels again', async () => {
+    await renderNewAlarmEditor();
+
+    await pressButton('Sunday', 'checkbox');
+
+    expect(renderWheels).toHaveBeenCalledTimes(1);
   });
 });

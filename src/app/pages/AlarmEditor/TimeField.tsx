@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../../config/theme';
@@ -13,7 +13,9 @@ import { TIME_WHEEL_HEIGHT, TimeWheels } from './TimeWheels';
  * Edits the time. `Picker` is a wheel only on iOS, so elsewhere the field draws
  * the selection band and the adjacent values itself.
  */
-export function TimeField(props: TimeInputProps): ReactNode {
+export const TimeField = memo(function TimeField(
+  props: TimeInputProps,
+): ReactNode {
   const { uses24HourClock } = useDeviceCalendar();
 
   if (Platform.OS === 'ios') return <TimeWheels {...props} />;
@@ -45,7 +47,7 @@ export function TimeField(props: TimeInputProps): ReactNode {
       {renderAdjacentValues(1)}
     </View>
   );
-}
+});
 
 function AdjacentValue({ text }: { text: string }): ReactNode {
   return (

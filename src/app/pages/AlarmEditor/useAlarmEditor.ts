@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { usePreventRemove } from '@react-navigation/native';
 import { nanoid } from 'nanoid/non-secure';
 
@@ -53,12 +53,16 @@ export function useAlarmEditor(alarmId: string | undefined): AlarmEditor {
     if (status === 'closing') navigation.goBack();
   }, [status, navigation]);
 
-  function updateDraft(changes: Partial<AlarmDraft>): void {
-    // A change made while saving would appear on screen but not be saved.
-    if (status === 'editing') {
-      setDraft((current) => ({ ...current, ...changes }));
-    }
-  }
+  // Stable, so that typing a label does not render the time wheels again.
+  const updateDraft = useCallback(
+    (changes: Partial<AlarmDraft>) => {
+      // A change made while saving would appear on screen but not be saved.
+      if (status === 'editing') {
+        setDraft((current) => ({ ...current, ...changes }));
+      }
+    },
+    [status],
+  );
 
   async function saveDraft(): Promise<void> {
     setStatus('saving');
